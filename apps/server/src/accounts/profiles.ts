@@ -1,0 +1,105 @@
+import type {
+  Account,
+  Profile,
+  ProfileInput,
+} from '@trayecto/domain/accounts/profile';
+import { DISCLAIMER } from '@trayecto/domain/legal/disclaimer';
+import { eq, sql } from 'drizzle-orm';
+import { findMunicipality } from '../places/municipalities';
+import type { Context } from '../platform/context';
+import { prepared } from '../platform/database/prepared';
+import type { Db } from '../platform/database/types';
+import { found, invalid } from '../platform/errors';
+import { updateAccount, type AccountRow } from './accounts';
+import { accounts, profiles } from './tables';
+
+const findWithProfile = prepared(db =>
+  db
+    .select({ account: accounts, profile: profiles })
+    .from(accounts)
+    .leftJoin(profiles, eq(profiles.uid, accounts.uid))
+    .where(eq(accounts.uid, sql.placeholder('uid')))
+    .prepare('find_account')
+);
+
+function toProfile(
+  { isEditor, pushToken }: AccountRow,
+  row: typeof profiles.$inferSelect
+): Profile {
+  const { notifyCalls, notifyRides, notifySwaps, createdAt, ...fields } = row;
+  return {
+    ...fields,
+    municipalityName: findMunicipality(row.municipality)?.name ?? null,
+    isEditor,
+    pushToken,
+    notify: { calls: notifyCalls, rides: notifyRides, swaps: notifySwaps },
+    createdAt: createdAt.toISOString(),
+  };
+}
+
+export async function getAccount(db: Db, uid: string): Promise<Account> {
+  const { account, profile } = found(
+    await findWithProfile(db).execute({ uid })
+  );
+  return {
+    uid,
+    email: account.email,
+    isEditor: account.isEditor,
+    hasPassword: account.passwordHash !== null,
+    disclaimer: {
+      version: account.disclaimerVersion,
+      acceptedAt: account.disclaimerAcceptedAt.toISOString(),
+      isCurrent: account.disclaimerVersion === DISCLAIMER.version,
+    },
+    profile: profile && toProfile(account, profile),
+  };
+}
+
+/** Null until onboarding is done. */
+export async function findProfile(
+  db: Db,
+  uid: string
+): Promise<Profile | null> {
+  return (await getAccount(db, uid)).profile;
+}
+
+export async function saveProfile(
+  { db, clock }: Context,
+  uid: string,
+  { notify, schoolName = null, municipality = null, ...fields }: ProfileInput
+): Promise<void> {
+  if (municipality && !findMunicipality(municipality))
+    throw invalid('municipality', 'Elige un municipio de la lista');
+  const values = {
+    ...fields,
+    schoolName,
+    municipality,
+    notifyCalls: notify?.calls,
+    notifyRides: notify?.rides,
+    notifySwaps: notify?.swaps,
+  };
+  await db
+    .insert(profiles)
+    .values({ ...values, uid, createdAt: clock.now() })
+    .onConflictDoUpdate({ target: profiles.uid, set: values });
+}
+
+/** A device's token belongs to the last account that registered it. */
+export function savePushToken(
+  db: Db,
+  uid: string,
+  pushToken: string | null
+): Promise<void> {
+  return db.transaction(async tx => {
+    if (pushToken) {
+      await tx.execute(
+        sql`select pg_advisory_xact_lock(hashtextextended(${pushToken}, 0))`
+      );
+      await tx
+        .update(accounts)
+        .set({ pushToken: null })
+        .where(eq(accounts.pushToken, pushToken));
+    }
+    await updateAccount(tx, uid, { pushToken });
+  });
+}

@@ -1,0 +1,26 @@
+#!/usr/bin/env node
+import { existsSync } from 'node:fs';
+import { program } from 'commander';
+import { grantEditorCommand } from './cli/grantEditor';
+import { startCommand } from './cli/start';
+import { OperatorError } from './platform/errors';
+import { maskError } from './platform/log';
+
+if (existsSync('.env')) process.loadEnvFile();
+
+program
+  .name('trayecto')
+  .description(
+    'Independent companion for public-school teachers.\nSettings come from the environment and from ./.env (see .env.example).'
+  )
+  .addCommand(startCommand)
+  .addCommand(grantEditorCommand);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error(
+    error instanceof OperatorError ? error.message : maskError(error)
+  );
+  process.exit(1);
+}
