@@ -1,0 +1,48 @@
+import type { ExpoConfig } from 'expo/config';
+
+const appId = process.env.APP_ID ?? 'app.trayecto.docentes';
+
+const config: ExpoConfig = {
+  name: 'Trayecto',
+  slug: 'trayecto',
+  version: '1.0.0',
+  // Google hands its ID token back through a link named after the app's id.
+  scheme: ['trayecto', appId],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  updates: { enabled: false },
+  ios: {
+    bundleIdentifier: appId,
+    infoPlist: { CFBundleDevelopmentRegion: 'es' },
+  },
+  android: {
+    package: appId,
+    // The cache holds a career and conversations: keep it out of cloud backups.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      backgroundColor: '#1976d2',
+    },
+  },
+  web: { output: 'single', lang: 'es', favicon: './assets/favicon.png' },
+  plugins: [
+    ['expo-router', { asyncRoutes: { web: true, default: false } }],
+    'expo-font',
+    ['expo-secure-store', { faceIDPermission: false }],
+    'expo-web-browser',
+    '@react-native-community/datetimepicker',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/mark.png',
+        imageWidth: 200,
+        backgroundColor: '#1976d2',
+      },
+    ],
+  ],
+  experiments: { typedRoutes: true, baseUrl: '/app' },
+  extra: { apiUrl: process.env.API_URL },
+};
+
+export default config;

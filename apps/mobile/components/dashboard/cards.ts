@@ -1,0 +1,26 @@
+import type { ComponentType } from 'react';
+import type { TeacherStatus } from '@trayecto/domain/accounts/profile';
+
+type CardName =
+  | 'currentPost'
+  | 'service'
+  | 'holidays'
+  | 'rides'
+  | 'calls'
+  | 'publication'
+  | 'swaps';
+
+export const CARDS: Partial<Record<CardName, ComponentType>> = {};
+
+/** A teacher in post needs the day ahead; one who waits needs the calls. */
+export const CARD_ORDER: Record<TeacherStatus, CardName[]> = {
+  active: ['currentPost', 'holidays', 'rides', 'calls', 'swaps', 'service'],
+  awaiting: [
+    'calls',
+    'publication',
+    'swaps',
+    'service',
+    'currentPost',
+    'holidays',
+  ],
+};

@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Dialog, Portal, Snackbar } from 'react-native-paper';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { useFeedback } from '@/services/feedback';
+import { radius, space } from '@/theme/tokens';
+
+const TOAST_MS = 4000;
+
+/** Draws what `confirm` and `toast` ask for, over any sheet that is open. */
+export function FeedbackHost(): ReactElement | null {
+  const { t } = useTranslation();
+  const { toast, question } = useFeedback();
+  return (
+    <>
+      {question && (
+        <Portal>
+          <Dialog
+            visible
+            onDismiss={() => question.answer(false)}
+            style={styles.dialog}
+          >
+            <ScrollView
+              role="alertdialog"
+              aria-label={question.title}
+              contentContainerStyle={styles.content}
+            >
+              <AppText variant="title" role="heading">
+                {question.title}
+              </AppText>
+              <AppText>{question.message}</AppText>
+              <Row wrap style={styles.actions}>
+                <Button
+                  kind="text"
+                  label={question.cancelLabel ?? t('common.cancel')}
+                  onPress={() => question.answer(false)}
+                />
+                <Button
+                  kind={question.destructive ? 'danger' : 'primary'}
+                  label={question.confirmLabel}
+                  onPress={() => question.answer(true)}
+                />
+              </Row>
+            </ScrollView>
+          </Dialog>
+        </Portal>
+      )}
+      {toast && (
+        <Portal key={toast}>
+          <Snackbar
+            visible
+            duration={TOAST_MS}
+            onDismiss={() => useFeedback.setState({ toast: null })}
+            pointerEvents="none"
+            style={styles.toast}
+          >
+            {toast}
+          </Snackbar>
+        </Portal>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: {
+    borderRadius: radius.hero,
+    maxHeight: '85%',
+    maxWidth: 480,
+    alignSelf: 'center',
+  },
+  content: { padding: space.xl, paddingTop: 0, gap: space.lg },
+  actions: { justifyContent: 'flex-end' },
+  // Clear of the tab bar and of a form's button.
+  toast: { marginBottom: 72 },
+});

@@ -1,0 +1,41 @@
+import { useIsRestoring } from '@tanstack/react-query';
+import { SplashScreen, Stack } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import type { Account } from '@trayecto/domain/accounts/profile';
+import { useAccount } from '@/hooks/useAccount';
+import { useSession } from '@/services/session';
+import { AccountPlaceholder } from './AccountPlaceholder';
+
+function stageOf(account: Account | undefined): string {
+  if (!account) return 'welcome';
+  if (!account.disclaimer.isCurrent) return 'consent';
+  return account.profile ? '(app)' : 'onboarding';
+}
+
+const STAGES = ['(app)', 'welcome', 'consent', 'onboarding'];
+
+/** Opens only the stage that the teacher has reached, and the public pages. */
+export function Gate(): ReactElement | null {
+  const isSignedIn = useSession(state => state.session !== null);
+  const isRestoring = useIsRestoring();
+  const account = useAccount();
+
+  useEffect(() => {
+    if (!isRestoring) SplashScreen.hide();
+  }, [isRestoring]);
+
+  if (isRestoring) return null;
+  if (isSignedIn && !account.data)
+    return <AccountPlaceholder query={account} />;
+
+  const stage = stageOf(account.data);
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      {STAGES.map(name => (
+        <Stack.Protected key={name} guard={name === stage}>
+          <Stack.Screen name={name} />
+        </Stack.Protected>
+      ))}
+    </Stack>
+  );
+}

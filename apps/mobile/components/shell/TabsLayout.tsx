@@ -1,0 +1,62 @@
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon } from '@/components/ui/Icon';
+import { usePalette } from '@/hooks/usePalette';
+import { font } from '@/theme/tokens';
+
+const TABS = [
+  { name: 'index', icon: 'home', idleIcon: 'home-outline' },
+  { name: 'career', icon: 'school', idleIcon: 'school-outline' },
+  {
+    name: 'swaps',
+    icon: 'swap-horizontal-circle',
+    idleIcon: 'swap-horizontal-circle-outline',
+  },
+  { name: 'messages', icon: 'message-text', idleIcon: 'message-text-outline' },
+  {
+    name: 'more',
+    icon: 'dots-horizontal-circle',
+    idleIcon: 'dots-horizontal-circle-outline',
+  },
+] as const;
+
+export default function TabsLayout(): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: palette.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: {
+          fontFamily: font.medium,
+          fontSize: 12,
+          lineHeight: 16,
+          fontWeight: '400',
+        },
+        tabBarStyle: { height: 58 + bottom },
+      }}
+    >
+      {TABS.map(({ name, icon, idleIcon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title: t(`shell.tabs.${name}`),
+            tabBarIcon: ({ focused }) => (
+              <Icon
+                name={focused ? icon : idleIcon}
+                tone={focused ? 'accent' : 'muted'}
+              />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

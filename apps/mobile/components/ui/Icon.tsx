@@ -1,0 +1,24 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
+import type { ComponentProps, ReactElement } from 'react';
+import { usePalette } from '@/hooks/usePalette';
+import type { TextTone } from './AppText';
+
+export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: TextTone;
+}
+
+/** Decoration: screen readers skip it, so its meaning must stand in words too. */
+export function Icon({
+  name,
+  size = 24,
+  tone = 'text',
+}: IconProps): ReactElement {
+  const color = usePalette()[tone];
+  return (
+    <MaterialCommunityIcons name={name} size={size} color={color} aria-hidden />
+  );
+}

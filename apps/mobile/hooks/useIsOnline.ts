@@ -1,0 +1,5 @@
+import { useConnection } from '@/services/connection';
+
+export function useIsOnline(): boolean {
+  return useConnection(state => state.isOnline);
+}

@@ -1,0 +1,2 @@
+import './locales/i18n';
+import 'expo-router/entry';

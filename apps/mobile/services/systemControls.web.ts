@@ -1,0 +1,4 @@
+export function matchSystemControls(choice: 'system' | 'light' | 'dark'): void {
+  document.documentElement.style.colorScheme =
+    choice === 'system' ? 'light dark' : choice;
+}

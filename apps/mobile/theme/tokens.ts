@@ -1,0 +1,15 @@
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+
+export const radius = { hero: 20, card: 16, block: 12, control: 8 } as const;
+
+export const font = {
+  regular: 'Roboto_400Regular',
+  medium: 'Roboto_500Medium',
+  bold: 'Roboto_700Bold',
+} as const;
+
+/** The smallest side of anything that can be tapped. */
+export const TOUCH_TARGET = 44;
+
+/** The widest that the single column gets on a tablet or a desktop. */
+export const COLUMN_WIDTH = 640;
