@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { DARK, LIGHT, type Palette } from '@/theme/palette';
@@ -13,8 +13,14 @@ export const useThemeChoice = create<{ choice: ThemeChoice }>()(
   })
 );
 
+// One listener for the whole app: `useColorScheme` adds one for each text drawn.
+const useSystemScheme = create(() => Appearance.getColorScheme());
+Appearance.addChangeListener(({ colorScheme }) =>
+  useSystemScheme.setState(colorScheme, true)
+);
+
 export function usePalette(): Palette {
-  const system = useColorScheme();
+  const system = useSystemScheme();
   const choice = useThemeChoice(state => state.choice);
   return (choice === 'system' ? system : choice) === 'dark' ? DARK : LIGHT;
 }

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
 import { usePalette } from '@/hooks/usePalette';
@@ -63,6 +63,7 @@ export const fieldStyles = StyleSheet.create({
     borderWidth: 0,
     borderRadius: radius.control,
     backgroundColor: 'transparent',
+    ...Platform.select({ web: { textOverflow: 'ellipsis' } as object }),
   },
   text: { fontFamily: font.regular, fontSize: 16 },
 });

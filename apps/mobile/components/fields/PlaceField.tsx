@@ -1,13 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { provinceName } from '@trayecto/domain/catalogue/provinces';
 import type { Place, PlaceKind } from '@trayecto/domain/catalogue/schemas';
 import { AppText } from '@/components/ui/AppText';
-import { Column } from '@/components/ui/Layout';
 import { ListGroup } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
+import { useBringToTop } from '@/components/ui/Scroller';
 import { useDebounced } from '@/hooks/useDebounced';
 import { usePlaces } from '@/hooks/usePlaces';
+import { space } from '@/theme/tokens';
 import type { FieldProps } from './Field';
 import { TextField } from './TextField';
 
@@ -43,9 +45,11 @@ export function PlaceField({
   const q = useDebounced(typed.trim().slice(0, 100));
   const places = usePlaces({ q, kind, province: province || undefined }).data;
   const suggestions = q && typed && typed === field.value ? places : undefined;
+  // Otherwise the suggestions could open behind the keyboard.
+  const frame = useBringToTop(Boolean(suggestions?.length));
 
   return (
-    <Column gap="xs">
+    <View ref={frame} style={styles.frame}>
       <TextField
         {...field}
         autoCorrect={false}
@@ -79,6 +83,8 @@ export function PlaceField({
           ))}
         </ListGroup>
       ) : null}
-    </Column>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ frame: { gap: space.xs } });

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import type { Option } from '@/components/ui/Pills';
 import { Sheet } from '@/components/ui/Sheet';
 import { usePalette } from '@/hooks/usePalette';
+import { space } from '@/theme/tokens';
 import { fieldStyles, OutlinedField, type FieldProps } from './Field';
 import { ValueButton } from './ValueButton';
 
@@ -48,7 +49,7 @@ export function SelectField({
         !isWheel && [
           fieldStyles.control,
           fieldStyles.text,
-          { color: palette.text },
+          { color: palette.text, marginRight: space.sm },
         ]
       }
     >

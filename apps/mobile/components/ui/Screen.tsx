@@ -1,10 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/usePalette';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
@@ -13,6 +8,7 @@ import { space } from '@/theme/tokens';
 import { layout } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
+import { Scroller } from './Scroller';
 
 export interface ScreenProps {
   title: string;
@@ -60,14 +56,12 @@ export function Screen({
         />
         <OfflineBanner />
         {scroll ? (
-          <ScrollView
-            tabIndex={0}
-            keyboardShouldPersistTaps="handled"
+          <Scroller
             refreshControl={refreshControl}
             contentContainerStyle={[layout.column, styles.content]}
           >
             {children}
-          </ScrollView>
+          </Scroller>
         ) : (
           <View style={[layout.fill, layout.column]}>{children}</View>
         )}
