@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { TeacherStatus } from '@trayecto/domain/accounts/profile';
+import { CallsCard } from './CallsCard';
 
 type CardName =
   | 'currentPost'
@@ -10,7 +11,9 @@ type CardName =
   | 'publication'
   | 'swaps';
 
-export const CARDS: Partial<Record<CardName, ComponentType>> = {};
+export const CARDS: Partial<Record<CardName, ComponentType>> = {
+  calls: CallsCard,
+};
 
 /** A teacher in post needs the day ahead; one who waits needs the calls. */
 export const CARD_ORDER: Record<TeacherStatus, CardName[]> = {
