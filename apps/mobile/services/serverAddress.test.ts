@@ -3,8 +3,6 @@ import { answerRequests } from '@/testing/requests';
 import { api } from './api';
 import { serverAddress } from './serverAddress';
 
-jest.mock('expo-constants', () => ({ __esModule: true, default: {} }));
-
 const configure = expoConfig => Object.assign(Constants, { expoConfig });
 
 afterEach(() => {

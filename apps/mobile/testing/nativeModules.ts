@@ -34,3 +34,8 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: jest.fn(async key => void keychain.delete(key)),
   };
 });
+// A plain copy, so that a test can give the app another configuration.
+jest.mock('expo-constants', () => {
+  const actual = jest.requireActual('expo-constants');
+  return { ...actual, __esModule: true, default: { ...actual.default } };
+});
