@@ -1,6 +1,7 @@
 import { accountsArea } from './accounts/area';
 import type { SampleTeachers } from './accounts/authRoutes';
 import { guardRoutes } from './accounts/guard';
+import { careerArea } from './career/area';
 import { legalArea } from './legal/area';
 import { notificationsArea } from './notifications/area';
 import { placesArea } from './places/area';
@@ -23,6 +24,7 @@ const AREAS: Area[] = [
   platformArea,
   legalArea,
   placesArea,
+  careerArea,
   notificationsArea,
 ];
 

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { existsSync } from 'node:fs';
 import { program } from 'commander';
+import { checkPageCommand } from './cli/checkPage';
 import { grantEditorCommand } from './cli/grantEditor';
 import { startCommand } from './cli/start';
 import { OperatorError } from './platform/errors';
@@ -14,6 +15,7 @@ program
     'Independent companion for public-school teachers.\nSettings come from the environment and from ./.env (see .env.example).'
   )
   .addCommand(startCommand)
+  .addCommand(checkPageCommand)
   .addCommand(grantEditorCommand);
 
 try {

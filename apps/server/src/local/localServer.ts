@@ -2,6 +2,8 @@ import { buildApp } from '../app';
 import { openContext, type ContextParts } from '../platform/context';
 import type { Settings } from '../platform/settings';
 import type { Server } from '../server';
+import { PRACTICE_ACCOUNTS } from './portal/accounts';
+import { startPracticePortal } from './portal/practicePortal';
 import { sampleSignInArea } from './sampleSignIn';
 import { seedSamples } from './samples/seed';
 import { listedTeachers } from './samples/teachers';
@@ -13,6 +15,16 @@ export async function openLocalServer(
 ): Promise<Server> {
   const hasSamples = settings.SAMPLE_DATA === 'on';
   const ctx = await openContext(settings, parts);
+  const portal = settings.PORTAL_URL
+    ? null
+    : await startPracticePortal(ctx.clock);
+  if (portal)
+    ctx.settings = {
+      ...settings,
+      PORTAL_URL: portal.url,
+      PORTAL_ORIGINS: [],
+      practiceAccounts: PRACTICE_ACCOUNTS,
+    };
   const app = await buildApp(ctx, {
     areas: hasSamples ? [sampleSignInArea] : [],
     sampleTeachers: hasSamples ? listedTeachers() : [],
@@ -22,6 +34,8 @@ export async function openLocalServer(
     app,
     ctx,
     async close() {
+      // First, so that a sync that waits on it does not hold up the rest.
+      await portal?.close();
       await app.close();
       await ctx.close();
     },

@@ -2,17 +2,11 @@ import { CsvError, parse } from 'csv-parse/sync';
 import { Unreadable, type Grid, type Row } from '../reading/grid';
 import { readLayout } from '../reading/layout';
 import { tidy } from '../reading/words';
+import { unguard } from './formula';
 
 const SPACES = / {2,}/;
 const DELIMITERS = [';', '\t', ',', '|', SPACES];
 const LINES_TO_HEADER = 200;
-
-/** Spreadsheets take a cell that starts like this for a formula. */
-export const FORMULA_START = /^'*\s*[=+\-@＝＋－＠]/;
-
-/** Undoes the apostrophe that keeps a cell from being a formula. */
-const unguard = (cell: string): string =>
-  cell.startsWith("'") && FORMULA_START.test(cell) ? cell.slice(1) : cell;
 
 /** The delimiter with which some line near the top reads best as a header. */
 function findDelimiter(lines: string[]): string | RegExp {

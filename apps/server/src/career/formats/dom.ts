@@ -13,7 +13,8 @@ import { tidy } from '../reading/words';
 /** The parser's cost for each tag grows with the depth. */
 const MAX_DEPTH = 10_000;
 const NOT_TEXT = /^(script|style|template|select|textarea|svg|title)$/;
-const INLINE = /^(a|abbr|b|big|code|em|font|i|label|mark|nobr|small|span|strong|sub|sup|time|u|wbr)$/;
+const INLINE =
+  /^(a|abbr|b|big|code|em|font|i|label|mark|nobr|small|span|strong|sub|sup|time|u|wbr)$/;
 
 class BoundedHandler extends DomHandler {
   override onopentag(name: string, attribs: Record<string, string>): void {

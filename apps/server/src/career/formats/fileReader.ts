@@ -1,5 +1,6 @@
 import { fork } from 'node:child_process';
 import pLimit from 'p-limit';
+import { childModule } from '../../platform/paths';
 import { TooLarge, type Table, Unreadable } from '../reading/grid';
 
 export interface ReaderRequest {
@@ -9,14 +10,9 @@ export interface ReaderRequest {
 }
 
 export type ReaderReply =
-  | { tables: Table[] }
-  | { refusal: string; isTooLarge: boolean };
+  { tables: Table[] } | { refusal: string; isTooLarge: boolean };
 
 const LIMITS = { processes: 2, waiting: 20, timeMs: 20_000, memoryMb: 450 };
-
-// Run from source, the child needs the TypeScript loader too.
-const IS_SOURCE = import.meta.url.endsWith('.ts');
-const ENTRY = new URL(`readerProcess.${IS_SOURCE ? 'ts' : 'js'}`, import.meta.url);
 
 /** Too many files are waiting to be read. */
 export class ReaderBusy extends Error {}
@@ -42,11 +38,9 @@ export class FileReader {
 
   private runProcess(bytes: Buffer, labels: string[]): Promise<ReaderReply> {
     const { memoryMb, timeMs } = this.limits;
-    const child = fork(ENTRY, {
-      execArgv: [
-        `--max-old-space-size=${memoryMb}`,
-        ...(IS_SOURCE ? ['--import', 'tsx'] : []),
-      ],
+    const { path, execArgv } = childModule('career/formats/reader.child');
+    const child = fork(path, {
+      execArgv: [`--max-old-space-size=${memoryMb}`, ...execArgv],
       // It handles a stranger's bytes, so it gets none of the server's secrets.
       env: {},
       serialization: 'advanced',

@@ -9,7 +9,8 @@ import { isPdf, sniffing } from './text';
 
 /** Room for titles, repeated headers and totals around the records. */
 const MAX_GRID_ROWS = 3 * MAX_IMPORT_ROWS;
-const TOO_MANY_ROWS = 'El archivo tiene más de 5.000 filas. Divídelo en varios.';
+const TOO_MANY_ROWS =
+  'El archivo tiene más de 5.000 filas. Divídelo en varios.';
 
 const REFUSED: [signature: RegExp, message: string][] = [
   [
@@ -33,7 +34,8 @@ async function gridsOf(bytes: Buffer): Promise<Grid[]> {
   // The two heavy libraries are loaded only by the process that needs them.
   if (head.startsWith('PK\x03\x04'))
     return (await import('./xlsx')).xlsxGrids(bytes);
-  if (isPdf(bytes)) return [await (await import('./pdf/pdfGrid')).pdfGrid(bytes)];
+  if (isPdf(bytes))
+    return [await (await import('./pdf/pdfGrid')).pdfGrid(bytes)];
   const text = decodeBuffer(bytes, sniffing(bytes));
   if (!/^\s*</.test(text) || !/<table[\s>]/i.test(text))
     return [delimitedGrid(text)];
@@ -52,7 +54,9 @@ export async function readFile(
   if (bytes.length === 0) throw new Unreadable('El archivo está vacío.');
   const grids = await gridsOf(bytes).catch((error: unknown) => {
     if (error instanceof Unreadable) throw error;
-    throw new Unreadable('El archivo está dañado o incompleto. Descárgalo de nuevo.');
+    throw new Unreadable(
+      'El archivo está dañado o incompleto. Descárgalo de nuevo.'
+    );
   });
   const rows = grids.flatMap(grid => grid.rows);
   if (rows.filter(row => row.cells.some(Boolean)).length > MAX_GRID_ROWS)

@@ -22,7 +22,7 @@ function inflateParts(bytes: Buffer): Unzipped {
 }
 
 /** Drops the cells and rows that hold only a format, then bounds the rest. */
-function trimSheet(part: Uint8Array): Uint8Array {
+function trimSheet(part: Uint8Array): Buffer<ArrayBuffer> {
   const xml = Buffer.from(part)
     .toString()
     .replace(/<(?:\w+:)?(?:c|dimension) [^<>]*\/>/g, '')
@@ -35,7 +35,8 @@ function trimSheet(part: Uint8Array): Uint8Array {
     );
     [rows, columns] = [Math.max(rows, +row!), Math.max(columns, column)];
   }
-  if (rows * Math.max(columns, 20) > MAX_SHEET_CELLS) throw new TooLarge(SWOLLEN);
+  if (rows * Math.max(columns, 20) > MAX_SHEET_CELLS)
+    throw new TooLarge(SWOLLEN);
   return Buffer.from(xml);
 }
 

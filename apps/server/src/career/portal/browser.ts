@@ -1,4 +1,5 @@
 import { CookieJar } from 'tough-cookie';
+import { isLoopback } from '../../platform/settings';
 import { notUnderstood, SyncFailure } from './failure';
 import { isSignOutAddress } from './links';
 import { Page } from './page';
@@ -10,7 +11,6 @@ const LIMITS = {
   pageBytes: 5 * MEGABYTE,
   totalBytes: 30 * MEGABYTE,
 };
-const LOOPBACK = /^(localhost|127(\.\d+){3}|\[::1\])$/;
 
 export interface Submission {
   body: string;
@@ -31,7 +31,7 @@ export class Browser {
   ) {}
 
   mayVisit(url: URL): boolean {
-    const isSecure = url.protocol === 'https:' || LOOPBACK.test(url.hostname);
+    const isSecure = url.protocol === 'https:' || isLoopback(url.hostname);
     return isSecure && !url.username && this.origins.includes(url.origin);
   }
 
@@ -69,7 +69,8 @@ export class Browser {
   /** A page that only says "redirecting…". One with more to say is the answer. */
   private onwardFrom(page: Page): URL | null {
     const target = page.refreshTarget();
-    if (!target || target.href === page.url.href || page.status >= 400) return null;
+    if (!target || target.href === page.url.href || page.status >= 400)
+      return null;
     const hasContent = page.select('input[type=password i], th').length > 0;
     return hasContent || isSignOutAddress(target) ? null : target;
   }

@@ -60,7 +60,8 @@ export class Crawl {
       if (visit.role === 'menu' && page.status === 404) return;
       throw uselessPage(page, `status ${page.status}`);
     }
-    if (findLoginForm(page)?.username) throw notUnderstood('the session was lost');
+    if (findLoginForm(page)?.username)
+      throw notUnderstood('the session was lost');
     const tables = await this.tablesOf(page, visit);
     // A menu that turns out to hold records need not be fetched again by name.
     if (tables.length > 0) this.planned.add(page.url.href);
@@ -68,10 +69,18 @@ export class Crawl {
 
     const links = recordLinks(page);
     const onward = { depth: visit.depth + 1, linksBefore: links.length };
-    const fresh = this.plan(links, () => ({ ...onward, role: 'records', listing: [] }));
-    if (tables.length > 0) return isRepeat ? undefined : this.planNextPages(page, visit, tables);
+    const fresh = this.plan(links, () => ({
+      ...onward,
+      role: 'records',
+      listing: [],
+    }));
+    if (tables.length > 0)
+      return isRepeat ? undefined : this.planNextPages(page, visit, tables);
 
-    const framed = frames(page).map(({ url, label }) => ({ url, label: `${label} ${visit.label}` }));
+    const framed = frames(page).map(({ url, label }) => ({
+      url,
+      label: `${label} ${visit.label}`,
+    }));
     const inFrames = this.plan(framed, () => ({
       ...visit,
       // A lone frame is the page's content; among several, some are banners.
@@ -79,8 +88,13 @@ export class Crawl {
     }));
     if (visit.role === 'menu') {
       if (links.length === 0 && visit.depth < MAX_MENU_DEPTH)
-        this.plan(menuLinks(page), () => ({ ...onward, role: 'menu', listing: [] }));
-      if (links.length === 0 && subjectOfPage(page) && isDeclaredEmpty(page)) this.isUnderstood = true;
+        this.plan(menuLinks(page), () => ({
+          ...onward,
+          role: 'menu',
+          listing: [],
+        }));
+      if (links.length === 0 && subjectOfPage(page) && isDeclaredEmpty(page))
+        this.isUnderstood = true;
       return;
     }
     if (isDeclaredEmpty(page)) {
@@ -92,7 +106,8 @@ export class Crawl {
       visit.role === 'records' &&
       (fresh > 0 || links.length > visit.linksBefore) &&
       !(showsDates && subjectOf(visit.label));
-    if (!isIndex && inFrames === 0) throw uselessPage(page, 'a record page has no table');
+    if (!isIndex && inFrames === 0)
+      throw uselessPage(page, 'a record page has no table');
   }
 
   private async tablesOf(page: Page, visit: Visit): Promise<Table[]> {
@@ -122,7 +137,10 @@ export class Crawl {
     if (links.some(link => !this.browser.mayVisit(link.url)))
       throw notUnderstood('the next page is on another origin');
     const label = vocabulary.types[last.type][0]!;
-    this.plan(links.map(({ url }) => ({ url, label })), () => ({ ...visit, role: 'next' }));
+    this.plan(
+      links.map(({ url }) => ({ url, label })),
+      () => ({ ...visit, role: 'next' })
+    );
   }
 
   /** Queues the links not met before, and counts them. */

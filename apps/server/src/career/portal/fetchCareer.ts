@@ -23,7 +23,10 @@ export async function fetchCareer(
   credentials: Credentials
 ): Promise<ReadRecord[]> {
   const start = new URL(url);
-  const browser = new Browser([start.origin, ...origins], signal);
+  const browser = new Browser(
+    [url, ...origins].map(address => new URL(address).origin),
+    signal
+  );
   try {
     const { page, login } = await findLogin(browser, start);
     const { action, submission } = fillIn(page, login, credentials);
@@ -33,8 +36,10 @@ export async function fetchCareer(
     await onStage('reading');
     return distinctRecords(await new Crawl(browser, files).from(home));
   } catch (error) {
-    if (error instanceof Unreadable) throw notUnderstood('a table cannot be read');
-    if (error instanceof ReaderBusy) throw new SyncFailure('TIMEOUT', 'the PDF reader is busy');
+    if (error instanceof Unreadable)
+      throw notUnderstood('a table cannot be read');
+    if (error instanceof ReaderBusy)
+      throw new SyncFailure('TIMEOUT', 'the PDF reader is busy');
     throw error;
   }
 }

@@ -37,23 +37,35 @@ const anchorsByPage = new WeakMap<Page, Anchor[]>();
 function safeAnchors(page: Page): Anchor[] {
   const known = anchorsByPage.get(page);
   if (known) return known;
-  const anchors = page.select('a[href], area[href], link[rel~=next i]').flatMap(element => {
-    const { href = '', title, alt, 'aria-label': aria } = element.attribs;
-    const pictures = select('img', element).flatMap(({ attribs }) => [attribs.alt, attribs.title]);
-    const names = [textOf(element), aria, title, alt, ...pictures].filter(
-      (name): name is string => !!name && name.length <= LONGEST_LABEL
-    );
-    const url = href.startsWith('#') ? null : page.resolve(href);
-    if (!url || isSignOutAddress(url) || names.some(isForbidden)) return [];
-    return { url, element, names, label: names.find(namesRecords) ?? names[0] ?? '' };
-  });
+  const anchors = page
+    .select('a[href], area[href], link[rel~=next i]')
+    .flatMap(element => {
+      const { href = '', title, alt, 'aria-label': aria } = element.attribs;
+      const pictures = select('img', element).flatMap(({ attribs }) => [
+        attribs.alt,
+        attribs.title,
+      ]);
+      const names = [textOf(element), aria, title, alt, ...pictures].filter(
+        (name): name is string => !!name && name.length <= LONGEST_LABEL
+      );
+      const url = href.startsWith('#') ? null : page.resolve(href);
+      if (!url || isSignOutAddress(url) || names.some(isForbidden)) return [];
+      return {
+        url,
+        element,
+        names,
+        label: names.find(namesRecords) ?? names[0] ?? '',
+      };
+    });
   anchorsByPage.set(page, anchors);
   return anchors;
 }
 
 // `Abre en ventana nueva` is no action.
 const isForbidden = (name: string): boolean =>
-  NEVER.isIn(wordsOf(name).replace(/nueva (ventana|pestana)|(ventana|pestana) nueva/, ''));
+  NEVER.isIn(
+    wordsOf(name).replace(/nueva (ventana|pestana)|(ventana|pestana) nueva/, '')
+  );
 
 /** A link beside a date opens that one record or news item. */
 function isDetail({ element }: Anchor): boolean {
@@ -75,7 +87,9 @@ export const menuLinks = (page: Page): Link[] =>
 /** Links to a login by password, the likeliest first. */
 export function loginLinks(page: Page): Link[] {
   const rank = ({ names }: Anchor): number =>
-    LOGIN.list.findIndex(phrase => ` ${wordsOf(names.join(' '))} `.includes(` ${phrase} `));
+    LOGIN.list.findIndex(phrase =>
+      ` ${wordsOf(names.join(' '))} `.includes(` ${phrase} `)
+    );
   return safeAnchors(page)
     .filter(link => rank(link) >= 0 && !OTHER_LOGINS.isIn(wordsOf(link.label)))
     .sort((a, b) => rank(a) - rank(b));
@@ -84,7 +98,9 @@ export function loginLinks(page: Page): Link[] {
 export const frames = (page: Page): Link[] =>
   page.select('frame[src], iframe[src]').flatMap(({ attribs }) => {
     const url = attribs.src ? page.resolve(attribs.src) : null;
-    return url && !isSignOutAddress(url) ? { url, label: attribs.title ?? '' } : [];
+    return url && !isSignOutAddress(url)
+      ? { url, label: attribs.title ?? '' }
+      : [];
   });
 
 const withoutDigits = ({ pathname }: URL): string =>
@@ -92,19 +108,28 @@ const withoutDigits = ({ pathname }: URL): string =>
 
 /** The further pages of a listing: its "next" links, or else its numbered ones. */
 export function pagerLinks(page: Page): Link[] {
-  const anchors = safeAnchors(page).filter(({ url }) => url.href !== page.url.href);
-  const says = (link: Anchor, test: (name: string) => boolean): boolean => link.names.some(test);
+  const anchors = safeAnchors(page).filter(
+    ({ url }) => url.href !== page.url.href
+  );
+  const says = (link: Anchor, test: (name: string) => boolean): boolean =>
+    link.names.some(test);
   const next = anchors.filter(
     link =>
       /\bnext\b/i.test(link.element.attribs.rel ?? '') ||
-      says(link, name => NEXT.is(wordsOf(name).replace(/^(ir a|ver) | \d+( \w+)?$/g, '')))
+      says(link, name =>
+        NEXT.is(wordsOf(name).replace(/^(ir a|ver) | \d+( \w+)?$/g, ''))
+      )
   );
   if (next.length > 0) return next;
   // `»` may mean "last", so the numbers are followed as well.
   return anchors.filter(
     link =>
-      says(link, name => /^([>›»→▶►]{1,2}|(p[aá]g(ina|\.) ?)?\[?\d{1,3}\]?)$/i.test(name)) &&
-      withoutDigits(link.url).startsWith(withoutDigits(page.url).replace(/\.\w+$/, '')) &&
+      says(link, name =>
+        /^([>›»→▶►]{1,2}|(p[aá]g(ina|\.) ?)?\[?\d{1,3}\]?)$/i.test(name)
+      ) &&
+      withoutDigits(link.url).startsWith(
+        withoutDigits(page.url).replace(/\.\w+$/, '')
+      ) &&
       !isDetail(link)
   );
 }
@@ -114,7 +139,12 @@ export function hasUnreachableNext(page: Page): boolean {
   return page
     .select('a[href^=javascript i], a[onclick], button, input[type=submit i]')
     .filter(element => !('disabled' in element.attribs))
-    .filter(element => !/disabled/.test(`${element.attribs.class} ${(element.parent as Element).attribs?.class} ${element.attribs['aria-disabled'] === 'true' && 'disabled'}`))
+    .filter(
+      element =>
+        !/disabled/.test(
+          `${element.attribs.class} ${(element.parent as Element).attribs?.class} ${element.attribs['aria-disabled'] === 'true' && 'disabled'}`
+        )
+    )
     .some(
       element =>
         NEXT.is(wordsOf(textOf(element) || (element.attribs.value ?? ''))) ||

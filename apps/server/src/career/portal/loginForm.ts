@@ -19,8 +19,10 @@ export interface LoginForm {
 
 const CONTROLS = 'input, select, textarea, button';
 const USERNAME = /user|usu|login|dni|nif|mail|correo|ident/i;
-const NEW_PASSWORD = /nuev|new|antigu|old|actual|confirm|repet|repit|cambi|change/i;
-const OTHER_BUTTON = /cancel|volver|olvid|recuper|limpiar|borrar|certific|cl@ve|ayuda|regist/i;
+const NEW_PASSWORD =
+  /nuev|new|antigu|old|actual|confirm|repet|repit|cambi|change/i;
+const OTHER_BUTTON =
+  /cancel|volver|olvid|recuper|limpiar|borrar|certific|cl@ve|ayuda|regist/i;
 
 const typeOf = ({ name, attribs }: Element): string =>
   attribs.type?.toLowerCase() ?? (name === 'button' ? 'submit' : 'text');
@@ -37,14 +39,21 @@ export const isTextField = (control: Element): boolean =>
 function controlsByForm(page: Page): Map<Element, Element[]> {
   const forms = new Map<Element, Element[]>();
   let latest: Element | undefined;
-  const byId = new Map(page.select('form[id]').map(form => [form.attribs.id, form]));
+  const byId = new Map(
+    page.select('form[id]').map(form => [form.attribs.id, form])
+  );
   for (const element of page.select(`form, ${CONTROLS}`)) {
     if (element.name === 'form') {
       latest = element;
       continue;
     }
-    const isMisnested = latest && /^(table|tbody|tr|td)$/.test((latest.parent as Element).name ?? '');
-    const form = byId.get(element.attribs.form) ?? closest(element, /^form$/) ?? (isMisnested ? latest : undefined);
+    const isMisnested =
+      latest &&
+      /^(table|tbody|tr|td)$/.test((latest.parent as Element).name ?? '');
+    const form =
+      byId.get(element.attribs.form) ??
+      closest(element, /^form$/) ??
+      (isMisnested ? latest : undefined);
     if (form && !forms.get(form)?.push(element)) forms.set(form, [element]);
   }
   return forms;
@@ -59,9 +68,13 @@ export function findLoginForm(page: Page): LoginForm | undefined {
     );
     if (!password || second) return [];
     const purpose = `${password.attribs.name} ${form.attribs.action?.split('?')[0]}`;
-    const texts = controls.filter(control => isTextField(control) && control.attribs.name);
+    const texts = controls.filter(
+      control => isTextField(control) && control.attribs.name
+    );
     if (texts.length === 0 && NEW_PASSWORD.test(purpose)) return [];
-    const before = texts.filter(text => controls.indexOf(text) < controls.indexOf(password));
+    const before = texts.filter(
+      text => controls.indexOf(text) < controls.indexOf(password)
+    );
     const username =
       before.findLast(text => USERNAME.test(describe(text))) ??
       before.at(-1) ??
@@ -83,7 +96,9 @@ function defaultValue(control: Element): string | undefined {
   const type = typeOf(control);
   if (type === 'checkbox' || type === 'radio')
     return 'checked' in attribs ? (attribs.value ?? 'on') : undefined;
-  return /^(submit|image|button|reset|file)$/.test(type) ? undefined : (attribs.value ?? '');
+  return /^(submit|image|button|reset|file)$/.test(type)
+    ? undefined
+    : (attribs.value ?? '');
 }
 
 /** As a browser does it, which sends what the charset lacks as `&#8364;`. */
@@ -96,7 +111,9 @@ function percentEncode(text: string, charset: string): string {
   return Buffer.from(iconv.encode(spelled.join(''), charset))
     .toString('latin1')
     .replace(/[^\w*.-]/g, byte =>
-      byte === ' ' ? '+' : `%${Buffer.from(byte, 'latin1').toString('hex').toUpperCase()}`
+      byte === ' '
+        ? '+'
+        : `%${Buffer.from(byte, 'latin1').toString('hex').toUpperCase()}`
     );
 }
 
@@ -108,7 +125,12 @@ export function fillIn(
   const enabled = controls.filter(control => !('disabled' in control.attribs));
   const button = enabled
     .filter(control => /^(submit|image)$/.test(typeOf(control)))
-    .find(control => !OTHER_BUTTON.test(`${textOf(control)} ${control.attribs.value} ${control.attribs.name}`));
+    .find(
+      control =>
+        !OTHER_BUTTON.test(
+          `${textOf(control)} ${control.attribs.value} ${control.attribs.name}`
+        )
+    );
   const method = button?.attribs.formmethod ?? form.attribs.method;
   if (method?.toLowerCase() !== 'post')
     throw notUnderstood('the login form would put the password in an address');
@@ -116,10 +138,16 @@ export function fillIn(
   const action = target?.trim() ? page.resolve(target) : page.url;
   if (!action || !username || !password.attribs.name)
     throw notUnderstood('the login form cannot be filled in');
-  if (enabled.some(control => isTextField(control) && /captcha/i.test(describe(control))))
+  if (
+    enabled.some(
+      control => isTextField(control) && /captcha/i.test(describe(control))
+    )
+  )
     throw notUnderstood('the login form has a captcha');
 
-  const offered = form.attribs['accept-charset']?.split(/[\s,]+/).find(name => iconv.encodingExists(name));
+  const offered = form.attribs['accept-charset']
+    ?.split(/[\s,]+/)
+    .find(name => iconv.encodingExists(name));
   const charset = (offered ?? page.encoding).replace(/^utf-16.*/i, 'utf-8');
   const fields = enabled.flatMap((control): string[][] => {
     const { name } = control.attribs;
@@ -128,7 +156,10 @@ export function fillIn(
     if (control === password) return [[name, credentials.password]];
     if (control === button)
       return typeOf(control) === 'image'
-        ? [[`${name}.x`, '0'], [`${name}.y`, '0']]
+        ? [
+            [`${name}.x`, '0'],
+            [`${name}.y`, '0'],
+          ]
         : [[name, control.attribs.value ?? '']];
     const value = defaultValue(control);
     return value === undefined ? [] : [[name, value]];

@@ -3,7 +3,8 @@ import { Phrases, wordsOf } from '../reading/words';
 import { notUnderstood, SyncFailure } from './failure';
 import type { Page } from './page';
 
-const { locked, secondFactor, rejected, down, hypothetical } = vocabulary.notices;
+const { locked, secondFactor, rejected, down, hypothetical } =
+  vocabulary.notices;
 const NOTICES = {
   locked: new Phrases(locked),
   secondFactor: new Phrases(secondFactor),
@@ -13,14 +14,19 @@ const NOTICES = {
 const HYPOTHETICAL = new Phrases(hypothetical);
 
 /** Whether the lines state something, as opposed to asking or warning about it. */
-export function states(lines: readonly string[], notice: keyof typeof NOTICES): boolean {
+export function states(
+  lines: readonly string[],
+  notice: keyof typeof NOTICES
+): boolean {
   return lines
     .flatMap(line => line.split(/(?<=[.!?;])\s+/))
     .filter(sentence => !sentence.includes('?'))
     .map(wordsOf)
     .some(words => {
       const at = NOTICES[notice].position(words);
-      return at >= 0 && !HYPOTHETICAL.isIn(words.slice(0, at + 'bloqueada'.length));
+      return (
+        at >= 0 && !HYPOTHETICAL.isIn(words.slice(0, at + 'bloqueada'.length))
+      );
     });
 }
 

@@ -53,7 +53,9 @@ export class Page {
   refreshTarget(): URL | null {
     const meta = this.select('meta[http-equiv=refresh i]:not(noscript *)')[0];
     const [, seconds, target] =
-      /^\s*([\d.]+)\s*[;,]\s*(?:url\s*=\s*)?["']?([^"']+)/i.exec(meta?.attribs.content ?? '') ?? [];
+      /^\s*([\d.]+)\s*[;,]\s*(?:url\s*=\s*)?["']?([^"']+)/i.exec(
+        meta?.attribs.content ?? ''
+      ) ?? [];
     return target && Number(seconds) <= 10 ? this.resolve(target) : null;
   }
 }

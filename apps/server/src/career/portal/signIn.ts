@@ -19,7 +19,8 @@ export async function findLogin(
     const page = await browser.open(url);
     const login = findLoginForm(page);
     if (login) return { page, login };
-    if (failure?.code !== 'PORTAL_DOWN') failure = uselessPage(page, 'no login form');
+    if (failure?.code !== 'PORTAL_DOWN')
+      failure = uselessPage(page, 'no login form');
     // A record link on a public page leads to the login as well.
     const leads = [...frames(page), ...loginLinks(page).slice(0, 2)];
     for (const link of leads.length > 0 ? leads : recordLinks(page).slice(0, 1))
@@ -37,7 +38,9 @@ function asksForCode(page: Page): boolean {
   return page
     .select('input')
     .filter(input => isTextField(input) || input.attribs.type === 'password')
-    .some(({ attribs }) => ONE_TIME_CODE.test(`${attribs.name} ${attribs.autocomplete}`));
+    .some(({ attribs }) =>
+      ONE_TIME_CODE.test(`${attribs.name} ${attribs.autocomplete}`)
+    );
 }
 
 /** Throws unless the answer to the login form is a signed-in page. */
@@ -49,23 +52,30 @@ export function checkSignedIn(loginPage: Page, answer: Page): void {
   const isInside =
     answer.status < 400 &&
     !form?.username &&
-    (answer.isPdf || answer.select('th').length > 1 ||
+    (answer.isPdf ||
+      answer.select('th').length > 1 ||
       [recordLinks, menuLinks, frames].some(find => find(answer).length > 0));
   const fail = (code: SyncFailure['code']): SyncFailure =>
     new SyncFailure(code, 'the login was refused');
 
   if (!form?.username && asksForCode(answer)) throw fail('SECOND_FACTOR');
   if (isInside) return;
-  if (answer.status === 423 || states(news, 'locked')) throw fail('ACCOUNT_LOCKED');
+  if (answer.status === 423 || states(news, 'locked'))
+    throw fail('ACCOUNT_LOCKED');
   if (states(news, 'rejected')) throw fail('BAD_CREDENTIALS');
   if (states(news, 'secondFactor')) throw fail('SECOND_FACTOR');
-  if (answer.status === 429 || states(news, 'down')) throw uselessPage(answer, 'unavailable');
+  if (answer.status === 429 || states(news, 'down'))
+    throw uselessPage(answer, 'unavailable');
   if (!form && answer.status !== 401) return;
 
   // A way through other pages means the password was good and the session was lost.
   const loginPaths = [loginPage.url, answer.via[0]].map(url => url?.pathname);
   const wasLetIn = [...answer.via, answer.url].some(
-    url => url.searchParams.has('ticket') || (!loginPaths.includes(url.pathname) && answer.via.length > 0 && !/login|error|acceso/i.test(url.pathname + url.search))
+    url =>
+      url.searchParams.has('ticket') ||
+      (!loginPaths.includes(url.pathname) &&
+        answer.via.length > 0 &&
+        !/login|error|acceso/i.test(url.pathname + url.search))
   );
   if (wasLetIn) throw notUnderstood('the session was lost after the login');
   throw fail('BAD_CREDENTIALS');

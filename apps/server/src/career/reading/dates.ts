@@ -1,9 +1,4 @@
-import {
-  addDays,
-  dayOf,
-  isDay,
-  type Day,
-} from '@trayecto/domain/common/day';
+import { addDays, dayOf, isDay, type Day } from '@trayecto/domain/common/day';
 import { fold } from '@trayecto/domain/common/text';
 import vocabulary from './vocabulary.json';
 import { Phrases, wordsOf } from './words';
@@ -88,7 +83,9 @@ export function isOpenEnd(text: string): boolean {
 export function splitRange(text: string): [string, string] {
   const range = text.replace(/^(desde el|desde|del|de) /i, '');
   if (range.length > 2 * LONGEST_DATE) return [range, ''];
-  for (const joint of range.matchAll(/ (?:hasta el|hasta|al|a) |[\p{Pd}/→ ]+/giu)) {
+  for (const joint of range.matchAll(
+    / (?:hasta el|hasta|al|a) |[\p{Pd}/→ ]+/giu
+  )) {
     const start = range.slice(0, joint.index);
     const end = range.slice(joint.index + joint[0].length);
     if (looksLikeDate(start) && (looksLikeDate(end) || isOpenEnd(end)))

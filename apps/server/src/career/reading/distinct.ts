@@ -1,8 +1,6 @@
 import type { ReadRecord, Table } from './grid';
-import { identityOf, squash } from './identity';
-
-const agree = (a: string | null, b: string | null): boolean =>
-  !a || !b || squash(a) === squash(b);
+import { identityByName, identityOf, mayBeSame } from './identity';
+import { pairUp } from './pairUp';
 
 /**
  * The records of several listings (a page with its "next" pages, or a file).
@@ -10,36 +8,33 @@ const agree = (a: string | null, b: string | null): boolean =>
  * another listing shows too is the same row seen twice.
  */
 export function distinctRecords(listings: readonly Table[][]): ReadRecord[] {
-  const known = new Map<string, ReadRecord[]>();
   const distinct: ReadRecord[] = [];
   for (const listing of listings) {
     const tables = new Map(
       listing.map(({ records }) => [JSON.stringify(records), records])
     );
-    const added: [string, ReadRecord][] = [];
-    const claimed = new Set<ReadRecord>();
-    for (const record of [...tables.values()].flat()) {
-      const key = `${identityOf(record)}|${record.endDate}`;
-      const twin = known
-        .get(key)
-        ?.find(
-          other =>
-            !claimed.has(other) &&
-            agree(other.specialty, record.specialty) &&
-            agree(other.sourceId, record.sourceId)
-        );
-      if (!twin) {
-        added.push([key, { ...record }]);
-        continue;
+    const records = [...tables.values()].flat();
+    const twins = pairUp(
+      records,
+      distinct,
+      [
+        record =>
+          `${identityOf(record)}|${record.endDate}|${record.specialty}|${record.sourceId}`,
+        record => `${identityOf(record)}|${record.endDate}`,
+        record => `${identityByName(record)}|${record.endDate}`,
+      ],
+      (a, b) =>
+        mayBeSame(a, b) &&
+        (!a.sourceId || !b.sourceId || a.sourceId === b.sourceId)
+    );
+    for (const record of records) {
+      const twin = twins.get(record);
+      if (!twin) distinct.push({ ...record });
+      else {
+        twin.specialty ||= record.specialty;
+        twin.locality ??= record.locality;
+        twin.sourceId ??= record.sourceId;
       }
-      claimed.add(twin);
-      twin.specialty ||= record.specialty;
-      twin.locality ??= record.locality;
-      twin.sourceId ??= record.sourceId;
-    }
-    for (const [key, record] of added) {
-      if (!known.get(key)?.push(record)) known.set(key, [record]);
-      distinct.push(record);
     }
   }
   return distinct;

@@ -24,7 +24,13 @@ const isDateField = (field: Field): boolean =>
   field === 'start' || field === 'end';
 
 /** Fields that a heading may merely begin with, as in `Centro adjudicado`. */
-const OPEN_ENDED: Field[] = ['school', 'locality', 'specialty', 'range', 'foreign'];
+const OPEN_ENDED: Field[] = [
+  'school',
+  'locality',
+  'specialty',
+  'range',
+  'foreign',
+];
 
 export function readHeading(text: string): Heading | undefined {
   if (text.length > LONGEST_HEADING) return undefined;
@@ -48,7 +54,8 @@ export function readHeading(text: string): Heading | undefined {
       isDateField(field)
         ? phrases.starts(words) || (saysDate && phrases.isIn(words))
         : (OPEN_ENDED.includes(field) && phrases.starts(words)) ||
-          (field === 'id' && /^(id|identificador) (?!centro|puesto)/.test(words))
+          (field === 'id' &&
+            /^(id|identificador) (?!centro|puesto)/.test(words))
     )
     .sort((a, b) => a.phrases.position(words) - b.phrases.position(words));
   if (!loose) return undefined;

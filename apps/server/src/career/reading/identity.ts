@@ -7,39 +7,36 @@ export type Facts = Pick<
 >;
 
 /** Survives changes of case, accents, dots and line wrapping. */
-export const squash = (text: string): string =>
+const squash = (text: string): string =>
   fold(text).replace(/[^\p{L}\p{N}]/gu, '');
 
+const SCHOOL_CODE = /\b\d{8}\b/;
+
+const schoolCodeOf = (record: Facts): string | undefined =>
+  SCHOOL_CODE.exec(record.schoolName)?.[0];
+
+/** As `identityOf`, for when only one side gives the school's code. */
+export const identityByName = (record: Facts): string =>
+  `${record.type}|${record.startDate}|${squash(record.schoolName.replace(SCHOOL_CODE, ''))}`;
+
 /** What does not change about a record: never its end, nor its position. */
-export function identityOf({ type, startDate, schoolName }: Facts): string {
-  const school = /\b\d{8}\b/.exec(schoolName)?.[0] ?? squash(schoolName);
-  return `${type}|${startDate}|${school}`;
+export function identityOf(record: Facts): string {
+  const code = schoolCodeOf(record);
+  return code
+    ? `${record.type}|${record.startDate}|${code}`
+    : identityByName(record);
 }
 
-/**
- * Pairs rows with stored records, one to one. Each key is tried on what the
- * keys before it left over, so the strictest comes first; null pairs nothing.
- */
-export function pairUp<Row, Stored>(
-  rows: readonly Row[],
-  stored: readonly Stored[],
-  keys: ((item: Row | Stored) => string | null)[]
-): Map<Row, Stored> {
-  const pairs = new Map<Row, Stored>();
-  const free = new Set(stored);
-  for (const keyOf of keys) {
-    if (free.size === 0 || pairs.size === rows.length) break;
-    const byKey = new Map<string | null, Stored[]>();
-    for (const item of free) {
-      const key = keyOf(item);
-      if (key !== null && !byKey.get(key)?.push(item)) byKey.set(key, [item]);
-    }
-    for (const row of rows) {
-      const match = pairs.has(row) ? undefined : byKey.get(keyOf(row))?.pop();
-      if (!match) continue;
-      pairs.set(row, match);
-      free.delete(match);
-    }
-  }
-  return pairs;
+/** Whether two sources can mean the same, one of them saying less or nothing. */
+function agree(
+  a: string | null | undefined,
+  b: string | null | undefined
+): boolean {
+  if (!a || !b || a === b) return true;
+  const [first, second] = [squash(a), squash(b)];
+  return first.includes(second) || second.includes(first);
 }
+
+/** Whether neither the school's code nor the specialty tells two records apart. */
+export const mayBeSame = (a: Facts, b: Facts): boolean =>
+  agree(schoolCodeOf(a), schoolCodeOf(b)) && agree(a.specialty, b.specialty);

@@ -56,7 +56,10 @@ export function namesRecords(text: string): boolean {
 export function titleSubject(text: string): Subject | undefined {
   if (text.length > LONGEST_TITLE) return undefined;
   const subject = subjectOf(text);
-  if (!subject || /^(puesto|destino|nombramiento|cese)\b[^:]*:\s*\S/i.test(text))
+  if (
+    !subject ||
+    /^(puesto|destino|nombramiento|cese)\b[^:]*:\s*\S/i.test(text)
+  )
     return undefined;
   if (/^(trienios|sexenios)\b.*\d/i.test(text)) return undefined;
   const isSentence = text.endsWith('.') && text.split(' ').length > 5;

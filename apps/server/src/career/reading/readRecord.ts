@@ -112,4 +112,3 @@ export function readRecord(row: Row, context: RowContext): ReadRecord {
     leftOut: /^s[ií]$/i.test(text('leftOut')),
   };
 }
-

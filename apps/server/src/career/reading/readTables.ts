@@ -51,7 +51,8 @@ class GridReader {
     if (isRepeated && subject === this.subject) return;
     const { foreign, school, start, end, range } = layout.columns;
     const holdsNoPeriods = !hasStartAndEnd(layout) && !range && !start && !end;
-    const isOther = !school && (foreign || (holdsNoPeriods && !this.names(subject)));
+    const isOther =
+      !school && (foreign || (holdsNoPeriods && !this.names(subject)));
     this.layout = layout;
     this.subject = isOther ? 'other' : subject;
     this.table = undefined;
@@ -105,11 +106,22 @@ class GridReader {
     const first = values[0]!;
     const isRemark = (text: string): boolean =>
       isTotal(text) || isFooter(text) || text.endsWith(':');
-    if (isDated) return isRemark(first) && !typeNamed(first) && (!school || school === first || looksLikeDate(school));
+    if (isDated)
+      return (
+        isRemark(first) &&
+        !typeNamed(first) &&
+        (!school || school === first || looksLikeDate(school))
+      );
     if (values.some(isTotal)) return (this.mayHaveEnded = true);
     if (looksLikeSchool(school)) return false;
-    const isFigures = !school && values.every(text => /^\W*\d{0,4}\W*$/.test(text));
-    return this.mayHaveEnded || isFigures || isRemark(first) || /^curso\b/i.test(first);
+    const isFigures =
+      !school && values.every(text => /^\W*\d{0,4}\W*$/.test(text));
+    return (
+      this.mayHaveEnded ||
+      isFigures ||
+      isRemark(first) ||
+      /^curso\b/i.test(first)
+    );
   }
 
   /** Records under headings that were not understood must not pass unseen. */
@@ -117,9 +129,15 @@ class GridReader {
     const subject = this.title ?? this.label;
     const dates = cells.map(looksLikeDate);
     const hasPeriod = dates.some((isDate, at) => isDate && dates[at + 1]);
-    const isPairs = cells.some(cell => /:$|^(fecha|f\.|centro|destino)/i.test(cell));
+    const isPairs = cells.some(cell =>
+      /:$|^(fecha|f\.|centro|destino)/i.test(cell)
+    );
     const hasSchool = dates.includes(true) && cells.some(looksLikeSchool);
-    if (subject !== 'other' && !isPairs && (hasSchool || (subject && hasPeriod)))
+    if (
+      subject !== 'other' &&
+      !isPairs &&
+      (hasSchool || (subject && hasPeriod))
+    )
       throw Unreadable.at(
         row,
         'no se reconocen los encabezados de su tabla; debe tener columnas como «Centro», «Desde» y «Hasta»'

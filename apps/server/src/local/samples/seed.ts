@@ -1,5 +1,6 @@
 import { inTransaction, type Context } from '../../platform/context';
 import { seededSamples } from '../tables';
+import { seedCareers } from './career';
 import { ensureSampleTeacher } from './ensureTeacher';
 import { SAMPLE_TEACHERS } from './teachers';
 
@@ -11,6 +12,7 @@ async function seedTeachers(ctx: Context): Promise<void> {
 /** In order. Each dates its rows from `ctx.clock.today()`. */
 const SAMPLES: Record<string, (ctx: Context) => Promise<void>> = {
   teachers: seedTeachers,
+  careers: seedCareers,
 };
 
 /** Seeds each set once and whole, so what a newcomer changes stays changed. */

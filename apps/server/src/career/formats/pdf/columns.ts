@@ -18,7 +18,9 @@ const touched = (piece: Piece, columns: readonly Extent[]): number[] =>
 /** A heading is narrower than its column, whose width only the rows show. */
 function columnExtents(header: PdfHeader, lines: Line[]): Extent[] {
   const extents = header.columns.map(({ left, right }) => ({ left, right }));
-  const isDated = lines.map(line => countDates(line.text) > 0 && line.pieces.length > 1);
+  const isDated = lines.map(
+    line => countDates(line.text) > 0 && line.pieces.length > 1
+  );
   for (const [index, line] of lines.entries()) {
     const isInRow = [index - 1, index, index + 1].some(
       at => isDated[at] && Math.abs(lines[at]!.y - line.y) < 1.4 * line.size
@@ -57,7 +59,9 @@ export function placeLines(header: PdfHeader, lines: Line[]): PlacedLine[] {
 
   return lines.map(line => {
     const cells = extents.map(() => '');
-    const taken = new Set(line.pieces.flatMap(piece => touched(piece, extents)));
+    const taken = new Set(
+      line.pieces.flatMap(piece => touched(piece, extents))
+    );
     for (const piece of line.pieces) {
       const at = columnOf(piece, taken);
       cells[at] = `${cells[at]} ${piece.text}`.trim();

@@ -47,7 +47,10 @@ function stack(lines: Line[]): PdfHeader['columns'] {
   return columns.map(({ left, right, pieces: parts }) => {
     const texts = parts.sort((a, b) => a.y - b.y).map(part => part.text);
     // `Periodo` over `Desde` heads a group of columns, not this one.
-    const isGrouped = texts.length > 1 && readHeading(texts[0]!)?.field === 'range' && readHeading(texts[1]!)?.isExact;
+    const isGrouped =
+      texts.length > 1 &&
+      readHeading(texts[0]!)?.field === 'range' &&
+      readHeading(texts[1]!)?.isExact;
     return { left, right, text: texts.slice(isGrouped ? 1 : 0).join(' ') };
   });
 }
@@ -64,10 +67,25 @@ function headerAround(
     !!line &&
     !/\d{2}/.test(line.text) &&
     Math.abs(line.size - lines[core]!.size) < 1 &&
-    !(line.pieces.length === 1 && titleSubject(line.text) && !readHeading(line.text)?.isExact);
+    !(
+      line.pieces.length === 1 &&
+      titleSubject(line.text) &&
+      !readHeading(line.text)?.isExact
+    );
   let [top, bottom] = [core, core + 1];
-  while (top > floor && core - top < MAX_LINES - 1 && mayJoin(lines[top - 1]) && gap(top) <= ROW_GAP) top--;
-  while (bottom - core < MAX_LINES && mayJoin(lines[bottom]) && gap(bottom) <= ROW_GAP) bottom++;
+  while (
+    top > floor &&
+    core - top < MAX_LINES - 1 &&
+    mayJoin(lines[top - 1]) &&
+    gap(top) <= ROW_GAP
+  )
+    top--;
+  while (
+    bottom - core < MAX_LINES &&
+    mayJoin(lines[bottom]) &&
+    gap(bottom) <= ROW_GAP
+  )
+    bottom++;
 
   let best: { header: PdfHeader; merit: number } | undefined;
   for (let from = top; from <= core; from++)
@@ -75,7 +93,10 @@ function headerAround(
       const columns = stack(lines.slice(from, to));
       const layout = readLayout(columns.map(column => column.text));
       if (!layout) continue;
-      let merit = Object.keys(layout.columns).length + layout.splitDates.length + layout.score / 100;
+      let merit =
+        Object.keys(layout.columns).length +
+        layout.splitDates.length +
+        layout.score / 100;
       if (layout.columns.range && layout.columns.start) merit -= 1.03;
       for (let index = from + 1; index < to; index++)
         merit += gap(index) <= WRAP_GAP ? 0.02 : -0.02;
@@ -92,8 +113,11 @@ export function findHeaders(lines: Line[]): PdfHeader[] {
     const line = lines[index]!;
     const isCandidate =
       isHeaderLine(line) ||
-      (countDates(line.text) === 0 && readHeading(line.text)?.isExact && /^(start|end)$/.test(readHeading(line.text)!.field));
-    const header = isCandidate && headerAround(lines, index, headers.at(-1)?.to ?? 0);
+      (countDates(line.text) === 0 &&
+        readHeading(line.text)?.isExact &&
+        /^(start|end)$/.test(readHeading(line.text)!.field));
+    const header =
+      isCandidate && headerAround(lines, index, headers.at(-1)?.to ?? 0);
     if (!header || header.layout.score < 5) continue;
     // `Puesto | Fecha` may be wrapped text; a header has no figures in it.
     if (header.columns.some(column => /\d{2}/.test(column.text))) continue;

@@ -97,19 +97,38 @@ export async function pdfLines(bytes: Buffer): Promise<Line[][]> {
   for (let number = 1; number <= pdf.numPages; number++) {
     const page = await pdf.getPage(number);
     const { items } = await page.getTextContent();
-    const drawn = items.filter(item => 'str' in item).filter(item => tidy(item.str));
+    const drawn = items
+      .filter(item => 'str' in item)
+      .filter(item => tidy(item.str));
     // The way most of the text runs is "across"; the rest is a margin stamp.
     const turns = drawn.map(
-      ({ transform: [a, b] }) => (Math.round(Math.atan2(b, a) / (Math.PI / 12)) + 24) % 24
+      ({ transform: [a, b] }) =>
+        (Math.round(Math.atan2(b, a) / (Math.PI / 12)) + 24) % 24
     );
     const across = turns.toSorted((a, b) => a - b)[turns.length >> 1] ?? 0;
-    const [cos, sin] = [Math.cos, Math.sin].map(of => of((across * Math.PI) / 12)) as [number, number];
+    const [cos, sin] = [Math.cos, Math.sin].map(of =>
+      of((across * Math.PI) / 12)
+    ) as [number, number];
     const pieces = drawn.flatMap(({ str, width, transform }, order) => {
       if (turns[order] !== across) return [];
-      const [, , c, d, x, y] = transform as number[] as [number, number, number, number, number, number];
+      const [, , c, d, x, y] = transform as number[] as [
+        number,
+        number,
+        number,
+        number,
+        number,
+        number,
+      ];
       const left = x * cos + y * sin;
       const size = Math.abs(d * cos - c * sin) || 1;
-      return { text: tidy(str), left, right: left + width, y: x * sin - y * cos, size, order };
+      return {
+        text: tidy(str),
+        left,
+        right: left + width,
+        y: x * sin - y * cos,
+        size,
+        order,
+      };
     });
     pages.push(toLines(pieces));
     page.cleanup();

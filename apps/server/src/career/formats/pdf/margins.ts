@@ -6,7 +6,8 @@ import type { Line } from './lines';
 /** Lines further apart than this many font sizes are never one cell. */
 export const MAX_LEADING = 1.75;
 
-const PAGE_NUMBER = /\bp[aá]g(ina|\.)? ?\d+|\b\d+ ?(de|\/) ?\d+$|^\W*\d{1,3}\W*$/i;
+const PAGE_NUMBER =
+  /\bp[aá]g(ina|\.)? ?\d+|\b\d+ ?(de|\/) ?\d+$|^\W*\d{1,3}\W*$/i;
 
 const signature = (line: Line): string =>
   `${Math.round(line.y)} ${line.text.replace(PAGE_NUMBER, '')}`;

@@ -53,12 +53,20 @@ class RowCollector {
     return row;
   }
 
-  private addBody(lines: Line[], isBelowHeaders: boolean, runsOn: boolean): void {
+  private addBody(
+    lines: Line[],
+    isBelowHeaders: boolean,
+    runsOn: boolean
+  ): void {
     const { header } = this;
     if (!header) {
       for (const line of lines) {
         this.count++;
-        this.push(line.pieces.length > 2 ? line.pieces.map(piece => piece.text) : [line.text]);
+        this.push(
+          line.pieces.length > 2
+            ? line.pieces.map(piece => piece.text)
+            : [line.text]
+        );
       }
       this.count = 0;
       return;
@@ -74,7 +82,9 @@ class RowCollector {
       previous = own.at(-1);
       if (isRecord) {
         this.count++;
-        this.last = this.push(this.carried ? joinCells(this.carried, cells) : cells);
+        this.last = this.push(
+          this.carried ? joinCells(this.carried, cells) : cells
+        );
         [this.carried, isInTable] = [undefined, true];
         continue;
       }
@@ -85,7 +95,11 @@ class RowCollector {
         this.last.cells = joinCells(this.last.cells, cells);
       else if (isWrap && ((runsOn && index > lastRecord) || this.carried))
         this.carried = this.carried ? joinCells(this.carried, cells) : cells;
-      else if (line.pieces.length > 1 && !standsAlone(line) && (isInTable ? cells[school] : looksLikeSchool(cells[school] ?? ''))) {
+      else if (
+        line.pieces.length > 1 &&
+        !standsAlone(line) &&
+        (isInTable ? cells[school] : looksLikeSchool(cells[school] ?? ''))
+      ) {
         // A row without dates, which the table reader refuses.
         this.count++;
         this.push(cells);

@@ -7,7 +7,8 @@ import { MAX_LEADING } from './margins';
 
 /** Points within which two gaps are the same. */
 const SLACK = 0.4;
-const DATE_START = /^((del|desde) )?(\d{1,2}[/.-]\s?\w|\d{1,2} (de\b|[a-z]{3}\w*\.?( \d|$))|\d{4}[/-]\d\d?[/-])/i;
+const DATE_START =
+  /^((del|desde) )?(\d{1,2}[/.-]\s?\w|\d{1,2} (de\b|[a-z]{3}\w*\.?( \d|$))|\d{4}[/-]\d\d?[/-])/i;
 
 /** The lines of one record, or a line that belongs to none. */
 export interface Block {
@@ -33,20 +34,36 @@ function findAnchors(lines: PlacedLine[], layout: Layout): number[] {
   const [first, second] = dateColumns(layout) as [number, number?];
   const begins = (line: PlacedLine | undefined, column = first): boolean => {
     const cell = line?.cells[column] ?? '';
-    const isSentence = line?.crossesColumns && countDates(line.text) < 2 && line.pieces.length < 4;
-    if (isSentence && line.pieces.every(piece => piece.order === line.pieces[0]!.order)) return false;
-    return layout.splitDates.includes(column) ? /^\d\d?$/.test(cell) : DATE_START.test(cell);
+    const isSentence =
+      line?.crossesColumns &&
+      countDates(line.text) < 2 &&
+      line.pieces.length < 4;
+    if (
+      isSentence &&
+      line.pieces.every(piece => piece.order === line.pieces[0]!.order)
+    )
+      return false;
+    return layout.splitDates.includes(column)
+      ? /^\d\d?$/.test(cell)
+      : DATE_START.test(cell);
   };
   const isRange = !layout.columns.start && !!layout.columns.range;
   return lines.flatMap((line, index) => {
     const before = lines[index - 1];
-    if (isRange && begins(before) && /(\p{Pd}| al?| hasta)$/u.test(before!.cells[first]!)) return [];
+    if (
+      isRange &&
+      begins(before) &&
+      /(\p{Pd}| al?| hasta)$/u.test(before!.cells[first]!)
+    )
+      return [];
     if (begins(line)) return index;
     // A row that lacks its start must still show up, to be refused.
     const isBesideStart = [before, lines[index + 1]].some(
       other => begins(other) && Math.abs(other!.y - line.y) < line.size
     );
-    return second !== undefined && begins(line, second) && !isBesideStart ? index : [];
+    return second !== undefined && begins(line, second) && !isBesideStart
+      ? index
+      : [];
   });
 }
 
@@ -57,7 +74,9 @@ function wrapLimit(lines: PlacedLine[], anchors: number[]): number {
   const rowGap = Math.min(
     ...anchors.filter((at, index) => anchors[index - 1] === at - 1).map(gap)
   );
-  const wrapsAreTighter = lines.some((_, at) => at > 0 && gap(at) < rowGap - SLACK);
+  const wrapsAreTighter = lines.some(
+    (_, at) => at > 0 && gap(at) < rowGap - SLACK
+  );
   return Math.min(ceiling, wrapsAreTighter ? rowGap - SLACK : rowGap + SLACK);
 }
 
@@ -72,7 +91,9 @@ function boundary(lines: PlacedLine[], upper: number, lower: number): number {
   const widest = Math.max(...cuts.map(gap));
   const tied = cuts.filter(cut => gap(cut) > widest - SLACK);
   const orders = (from: number, to: number): number[] =>
-    lines.slice(from, to).flatMap(line => line.pieces.map(piece => piece.order));
+    lines
+      .slice(from, to)
+      .flatMap(line => line.pieces.map(piece => piece.order));
   const isClean = (cut: number): boolean =>
     Math.max(...orders(upper, cut)) < Math.min(...orders(cut, lower + 1));
   return tied.findLast(isClean) ?? tied.at(-1)!;
@@ -85,13 +106,16 @@ export function groupLines(lines: PlacedLine[], layout: Layout): Block[] {
   const blocks: Block[] = [];
   let next = 0;
   const looseUntil = (end: number): void => {
-    for (; next < end; next++) blocks.push({ lines: [lines[next]!], isRecord: false });
+    for (; next < end; next++)
+      blocks.push({ lines: [lines[next]!], isRecord: false });
   };
 
   let floor = 0;
   for (const [index, anchor] of anchors.entries()) {
     const following = anchors[index + 1];
-    const ceiling = following ? boundary(lines, anchor, following) : lines.length;
+    const ceiling = following
+      ? boundary(lines, anchor, following)
+      : lines.length;
     const joins = (at: number, neighbour: number): boolean =>
       Math.abs(lines[at]!.y - lines[neighbour]!.y) <= limit &&
       lines[at]!.size < lines[anchor]!.size + 1 &&

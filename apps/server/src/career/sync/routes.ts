@@ -1,0 +1,44 @@
+import {
+  syncInputSchema,
+  syncOptionsSchema,
+  syncResultSchema,
+  syncRunSchema,
+} from '@trayecto/domain/career/sync';
+import { pageOf, pageQuerySchema } from '@trayecto/domain/common/schemas';
+import type { App } from '../../platform/area';
+import type { Context } from '../../platform/context';
+import { idParams } from '../../platform/http/schemas';
+import type { FileReader } from '../formats/fileReader';
+import { findRun, listRuns } from './runs';
+import { runSync } from './runSync';
+
+export function syncRoutes(app: App, ctx: Context, files: FileReader): void {
+  app.post(
+    '/sync',
+    { schema: { body: syncInputSchema, response: { 200: syncResultSchema } } },
+    ({ teacher, body }) => runSync(ctx, files, teacher.uid, body)
+  );
+  app.get(
+    '/sync/options',
+    { schema: { response: { 200: syncOptionsSchema } } },
+    () => ({
+      available: !!ctx.settings.PORTAL_URL,
+      practiceAccounts: ctx.settings.practiceAccounts ?? [],
+    })
+  );
+  app.get(
+    '/sync-runs',
+    {
+      schema: {
+        querystring: pageQuerySchema,
+        response: { 200: pageOf(syncRunSchema) },
+      },
+    },
+    ({ teacher, query }) => listRuns(ctx, teacher.uid, query)
+  );
+  app.get(
+    '/sync-runs/:id',
+    { schema: { params: idParams, response: { 200: syncRunSchema } } },
+    ({ teacher, params }) => findRun(ctx, teacher.uid, params.id)
+  );
+}
