@@ -4,7 +4,9 @@ import { StyleSheet } from 'react-native';
 import { specialtyName } from '@trayecto/domain/catalogue/bodies';
 import { provinceName } from '@trayecto/domain/catalogue/provinces';
 import { firstName } from '@trayecto/domain/common/text';
+import { HeroTotal } from '@/components/career/total/HeroTotal';
 import { AppText } from '@/components/ui/AppText';
+import { FigureRow } from '@/components/ui/Figures';
 import { Column } from '@/components/ui/Layout';
 import { useProfile } from '@/hooks/useAccount';
 import { usePalette } from '@/hooks/usePalette';
@@ -30,6 +32,9 @@ export function HeroCard(): ReactElement {
           ].join(' · ')}
         </AppText>
       </Column>
+      <FigureRow>
+        <HeroTotal />
+      </FigureRow>
     </Column>
   );
 }

@@ -1,5 +1,7 @@
 import type { ComponentType } from 'react';
 import type { TeacherStatus } from '@trayecto/domain/accounts/profile';
+import { CurrentPostCard } from '@/components/career/CurrentPostCard';
+import { ServiceCard } from '@/components/career/ServiceCard';
 import { CallsCard } from './CallsCard';
 
 type CardName =
@@ -13,6 +15,8 @@ type CardName =
 
 export const CARDS: Partial<Record<CardName, ComponentType>> = {
   calls: CallsCard,
+  currentPost: CurrentPostCard,
+  service: ServiceCard,
 };
 
 /** A teacher in post needs the day ahead; one who waits needs the calls. */

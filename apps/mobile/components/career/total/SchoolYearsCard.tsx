@@ -1,0 +1,99 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BarChart } from 'react-native-chart-kit/v2';
+import { schoolYearLabel } from '@trayecto/domain/career/schoolYear';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { usePalette } from '@/hooks/usePalette';
+import { font } from '@/theme/tokens';
+import type { Career } from '@/utils/career';
+import { formatDays } from '@/utils/careerText';
+import { LedgerLine } from './LedgerLine';
+
+type Years = Pick<Career, 'schoolYears'>;
+
+const CHART_HEIGHT = 190;
+const BAR_ROOM = 46;
+/** A full year, and room above it for its figure. */
+const TOP_OF_SCALE = 400;
+
+function Chart({ schoolYears }: Years): ReactElement {
+  const palette = usePalette();
+  const [width, setWidth] = useState(0);
+  const fitting = Math.floor(width / BAR_ROOM);
+  const inWords = schoolYears
+    .map(one => `${schoolYearLabel(one.schoolYear)}: ${formatDays(one.days)}`)
+    .join(', ');
+  return (
+    <View
+      style={styles.chart}
+      onLayout={event => setWidth(event.nativeEvent.layout.width)}
+    >
+      {width > 0 && (
+        <BarChart
+          accessibilityLabel={inWords}
+          data={schoolYears.map(({ schoolYear, days }) => ({
+            year: schoolYearLabel(schoolYear).slice(2),
+            days,
+          }))}
+          xKey="year"
+          yKey="days"
+          width={width}
+          height={CHART_HEIGHT}
+          scrollable={schoolYears.length > fitting}
+          visiblePoints={fitting}
+          initialIndex="end"
+          yDomain={[0, TOP_OF_SCALE]}
+          barWidthRatio={Math.min(0.7, schoolYears.length / fitting)}
+          labelStrategy="show"
+          showValuesOnTopOfBars
+          showYAxisLabels={false}
+          showHorizontalGridLines={false}
+          theme={{
+            background: palette.surface,
+            plotBackground: palette.surface,
+            axis: palette.divider,
+            text: palette.text,
+            mutedText: palette.muted,
+            series: [palette.primary],
+            typography: { fontFamily: font.medium, axisLabelSize: 12 },
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+export function SchoolYearsCard({ schoolYears }: Years): ReactElement {
+  const { t } = useTranslation();
+  const [isList, setList] = useState(false);
+  return (
+    <Card icon="chart-bar" title={t('career.time.chart')}>
+      <AppText variant="caption" tone="muted">
+        {t('career.time.chartHint')}
+      </AppText>
+      {isList ? (
+        [...schoolYears].reverse().map(({ schoolYear, days }) => (
+          <LedgerLine
+            key={schoolYear}
+            label={t('career.schoolYear', {
+              label: schoolYearLabel(schoolYear),
+            })}
+            value={formatDays(days)}
+          />
+        ))
+      ) : (
+        <Chart schoolYears={schoolYears} />
+      )}
+      <Button
+        kind="text"
+        label={t(`career.time.${isList ? 'asChart' : 'asList'}`)}
+        onPress={() => setList(!isList)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ chart: { height: CHART_HEIGHT } });
