@@ -28,6 +28,7 @@ function Chart({ schoolYears }: Years): ReactElement {
     .join(', ');
   return (
     <View
+      testID="career-chart"
       style={styles.chart}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
