@@ -41,14 +41,11 @@ export async function sendImport(
   { source, types }: ImportRequest,
   dryRun: boolean
 ): Promise<ImportResult> {
-  const isFile = 'file' in source;
   return request({
     method: 'POST',
     url: '/service-records/import',
     params: { dryRun, types: types?.join(',') },
-    data: isFile ? formWith(source.file) : source,
-    // Android refuses a form under axios's default type.
-    headers: isFile ? { 'Content-Type': 'multipart/form-data' } : {},
+    data: 'file' in source ? formWith(source.file) : source,
     timeout: UPLOAD_TIMEOUT_MS,
   });
 }

@@ -39,3 +39,7 @@ jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');
   return { ...actual, __esModule: true, default: { ...actual.default } };
 });
+
+// Node's own would turn a picked file's address into text.
+globalThis.FormData =
+  require('react-native/Libraries/Network/FormData').default;

@@ -23,13 +23,6 @@ const PREVIEW = {
   tables: [{ type: 'service_period', count: 1 }],
 };
 
-// Node's own would turn the file's address into text.
-beforeAll(() => {
-  globalThis.FormData = jest.requireActual(
-    'react-native/Libraries/Network/FormData'
-  ).default;
-});
-
 async function pick(size = 2000) {
   const copy = new File(Paths.cache, 'hoja.pdf');
   copy.create({ overwrite: true });
