@@ -18,6 +18,7 @@ interface PagedOptions {
   keptOffline?: boolean;
   enabled?: boolean;
   refetchInterval?: number;
+  staleTime?: number;
 }
 
 function flatten<Item>(data: InfiniteData<Page<Item>>): Item[] {

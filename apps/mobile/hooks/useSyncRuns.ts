@@ -12,6 +12,8 @@ export function useSyncRuns(): PagedQuery<SyncRun> {
     url: '/sync-runs',
     params: { limit: 5 },
     keptOffline: true,
+    // A run may have begun a moment before the app was closed.
+    staleTime: 0,
   });
 }
 

@@ -19,6 +19,11 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 jest.mock('react-native-reanimated/mock', () =>
   jest.requireActual('react-native-reanimated')
 );
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: () => null,
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: () => require('node:crypto').randomUUID(),

@@ -8,12 +8,6 @@ import { renderSignedIn } from '@/testing/render';
 import { ProvinceField } from './CatalogueFields';
 import { DateField } from './DateField';
 
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: () => null,
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
-
 async function pick(label, date) {
   await act(async () => fireEvent.press(screen.getByLabelText(label)));
   const picker =
