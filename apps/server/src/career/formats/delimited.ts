@@ -30,7 +30,7 @@ function splitCells(text: string, delimiter: string | RegExp): string[][] {
       relax_column_count: true,
       relax_quotes: true,
       // Trimming would swallow the tabs around an empty cell.
-      ltrim: delimiter !== '\t',
+      trim: delimiter !== '\t',
     });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;

@@ -4,12 +4,13 @@ import type { Grid } from '../reading/grid';
 import { valuesOf } from '../reading/rowKinds';
 import { isHidden, isInline, textOf, walk } from './dom';
 import { Outline } from './htmlOutline';
+import { panelNames } from './htmlPanels';
 import { HtmlTable } from './htmlTable';
 
 /** A nested table this small is only the formatting of its parent's cell. */
 const MAX_FORMATTING_CELLS = 4;
 const MENU = /^(nav|aside|button|li)$/;
-const SECTION = /^(section|article|fieldset|details)$/;
+const SECTION = /^(section|article|fieldset|details|nav|aside)$/;
 
 const isControl = ({ name, attribs }: Element): boolean =>
   name === 'select' ||
@@ -31,6 +32,11 @@ export function htmlGrids(document: Document, pageLabels: string[]): Grid[] {
   const grids: Grid[] = [];
   const open: { table: HtmlTable; title: string | undefined }[] = [];
   const outline = new Outline();
+  const panels = panelNames(document);
+  const isSection = (element: Element): boolean =>
+    !headingLevel(element) &&
+    element.name !== 'caption' &&
+    (SECTION.test(element.name) || panels.has(element));
   let menuDepth = 0;
   const current = (): HtmlTable | undefined => open.at(-1)?.table;
 
@@ -75,6 +81,7 @@ export function htmlGrids(document: Document, pageLabels: string[]): Grid[] {
         current()?.labels.unshift(textOf(element));
         return element.children.some(holdsBlocks);
       }
+      if (isSection(element)) outline.openSection(panels.get(element));
       if (name === 'table') openTable(element);
       else if (name === 'tr') current()?.openRow();
       else if (name === 'td' || name === 'th') current()?.openCell(element);
@@ -88,7 +95,7 @@ export function htmlGrids(document: Document, pageLabels: string[]): Grid[] {
       if (isMenu(element)) menuDepth--;
       if (name === 'table') closeTable();
       else if (name === 'td' || name === 'th') current()?.closeCell();
-      else if (SECTION.test(name)) outline.addHeading(7, '');
+      if (isSection(element)) outline.closeSection();
     },
     text(text) {
       current()?.write(text);

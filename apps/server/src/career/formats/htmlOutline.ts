@@ -8,6 +8,7 @@ export class Outline {
   title: string | undefined;
   private titleWasUsed = false;
   private line = '';
+  private readonly outside: { headings: string[]; title?: string }[] = [];
 
   /** Nearest first. */
   labels(): string[] {
@@ -21,6 +22,16 @@ export class Outline {
     this.headings[level] = text;
     // `Curso 2024/25` divides what a title began; any other heading ends it.
     if (!/\d{4}/.test(text)) this.title = undefined;
+  }
+
+  /** Headings inside a section end with it. `name` heads it from outside. */
+  openSection(name = ''): void {
+    this.outside.push({ headings: this.headings, title: this.title });
+    if (titleSubject(name)) [this.title, this.titleWasUsed] = [name, false];
+  }
+
+  closeSection(): void {
+    Object.assign(this, this.outside.pop());
   }
 
   write(text: string): void {

@@ -1,32 +1,24 @@
-import { textOf } from '../formats/dom';
 import type { FileReader } from '../formats/fileReader';
 import { htmlGrids, pageTitle } from '../formats/htmlGrids';
-import { countDates } from '../reading/dates';
 import type { Table } from '../reading/grid';
-import { namesRecords, subjectOf } from '../reading/labels';
+import { isVague, subjectOf } from '../reading/labels';
 import { readTables } from '../reading/readTables';
-import { saysNoRecords, saysNotLoaded } from '../reading/rowKinds';
 import vocabulary from '../reading/vocabulary.json';
 import type { Browser } from './browser';
 import { notUnderstood } from './failure';
-import {
-  frames,
-  hasUnreachableNext,
-  menuLinks,
-  pagerLinks,
-  recordLinks,
-  type Link,
-} from './links';
+import { frames, menuLinks, recordLinks, type Link } from './links';
 import { findLoginForm } from './loginForm';
-import { states, uselessPage } from './notices';
+import { uselessPage } from './notices';
 import type { Page } from './page';
+import { hasUnreachableNext, pagerLinks } from './pager';
+import { isDeclaredEmpty, isHeadedAsRecords, showsDates } from './pageVerdict';
 
 const MAX_MENU_DEPTH = 3;
 
 interface Visit extends Link {
   /** `records` and `next` pages must be understood; a `menu` may hold nothing. */
   role: 'menu' | 'records' | 'next';
-  /** The tables of the listing that it belongs to. */
+  /** The tables of a page and its "next" pages. */
   listing: Table[];
   depth: number;
   /** How many record links the page that led here had. */
@@ -38,7 +30,7 @@ export class Crawl {
   private readonly listings: Table[][] = [];
   private readonly queue: Visit[] = [];
   private readonly planned = new Set<string>();
-  private readonly seen = new Set<string>();
+  private readonly contents = new Set<string>();
   private isUnderstood = false;
 
   constructor(
@@ -56,57 +48,61 @@ export class Crawl {
   }
 
   private async read(page: Page, visit: Visit): Promise<void> {
-    if (page.status >= 400) {
-      if (visit.role === 'menu' && page.status === 404) return;
-      throw uselessPage(page, `status ${page.status}`);
-    }
+    if (page.status === 404 && visit.role === 'menu') return;
+    if (page.status >= 400) throw uselessPage(page, `status ${page.status}`);
     if (findLoginForm(page)?.username)
       throw notUnderstood('the session was lost');
-    const tables = await this.tablesOf(page, visit);
-    // A menu that turns out to hold records need not be fetched again by name.
-    if (tables.length > 0) this.planned.add(page.url.href);
-    const isRepeat = this.keep(tables, visit);
 
+    const tables = await this.tablesOf(page, visit);
     const links = recordLinks(page);
     const onward = { depth: visit.depth + 1, linksBefore: links.length };
-    const fresh = this.plan(links, () => ({
-      ...onward,
-      role: 'records',
-      listing: [],
-    }));
-    if (tables.length > 0)
-      return isRepeat ? undefined : this.planNextPages(page, visit, tables);
+    const hasPlainLink = links.some(
+      ({ label }) =>
+        !isVague(label) &&
+        (subjectOf(label) ?? 'service_period') === 'service_period'
+    );
+    const newLinks = this.plan(
+      links.map(link => ({
+        ...link,
+        ...onward,
+        role: hasPlainLink && isVague(link.label) ? 'menu' : 'records',
+        listing: [],
+      }))
+    );
+    if (tables.length > 0) return this.keep(page, visit, tables);
 
-    const framed = frames(page).map(({ url, label }) => ({
-      url,
-      label: `${label} ${visit.label}`,
-    }));
-    const inFrames = this.plan(framed, () => ({
-      ...visit,
-      // A lone frame is the page's content; among several, some are banners.
-      role: framed.length === 1 ? visit.role : 'menu',
-    }));
-    if (visit.role === 'menu') {
-      if (links.length === 0 && visit.depth < MAX_MENU_DEPTH)
-        this.plan(menuLinks(page), () => ({
+    const framed = frames(page);
+    const newFrames = this.plan(
+      framed.map(({ url, label }) => ({
+        ...visit,
+        url,
+        label: `${label} ${visit.label}`,
+        // A lone frame is the page's content; among several, some are banners.
+        role: framed.length === 1 ? visit.role : 'menu',
+      }))
+    );
+    if (
+      visit.role === 'menu' &&
+      links.length === 0 &&
+      visit.depth < MAX_MENU_DEPTH
+    )
+      this.plan(
+        menuLinks(page).map(link => ({
+          ...link,
           ...onward,
           role: 'menu',
           listing: [],
-        }));
-      if (links.length === 0 && subjectOfPage(page) && isDeclaredEmpty(page))
-        this.isUnderstood = true;
-      return;
-    }
-    if (isDeclaredEmpty(page)) {
-      this.isUnderstood = true;
-      return;
-    }
-    const showsDates = countDates(page.lines.join('\n')) > 1;
+        }))
+      );
+
+    const isMenu = visit.role === 'menu';
     const isIndex =
       visit.role === 'records' &&
-      (fresh > 0 || links.length > visit.linksBefore) &&
-      !(showsDates && subjectOf(visit.label));
-    if (!isIndex && inFrames === 0)
+      (newLinks > 0 || links.length > visit.linksBefore);
+    const hidesRecords = !!subjectOf(visit.label) && showsDates(page);
+    if (isDeclaredEmpty(page) && (!isMenu || isHeadedAsRecords(page)))
+      this.isUnderstood = true;
+    else if (hidesRecords || !(isMenu || isIndex || newFrames > 0))
       throw uselessPage(page, 'a record page has no table');
   }
 
@@ -118,51 +114,39 @@ export class Crawl {
     return tables.filter(table => visit.role !== 'menu' || table.isCertain);
   }
 
-  /** Adds a page's tables to its listing, and tells whether all were there already. */
-  private keep(tables: Table[], { listing }: Visit): boolean {
-    if (tables.length === 0) return false;
+  /** Adds a page's tables to its listing, and queues the listing's next pages. */
+  private keep(page: Page, visit: Visit, tables: Table[]): void {
+    const { listing } = visit;
     this.isUnderstood = true;
+    this.planned.add(page.url.href);
     if (listing.length === 0) this.listings.push(listing);
     listing.push(...tables);
-    const content = `${this.listings.indexOf(listing)} ${JSON.stringify(tables)}`;
-    return this.seen.size === this.seen.add(content).size;
-  }
+    const content = JSON.stringify([this.listings.indexOf(listing), tables]);
+    if (
+      this.contents.has(content) ||
+      tables.every(table => table.records.length === 0)
+    )
+      return;
+    this.contents.add(content);
 
-  private planNextPages(page: Page, visit: Visit, tables: Table[]): void {
-    const last = tables.at(-1)!;
-    if (last.records.length === 0 && tables.length === 1) return;
     const links = pagerLinks(page);
     if (links.length === 0 && hasUnreachableNext(page))
       throw notUnderstood('the next page needs a script or a form');
     if (links.some(link => !this.browser.mayVisit(link.url)))
       throw notUnderstood('the next page is on another origin');
-    const label = vocabulary.types[last.type][0]!;
-    this.plan(
-      links.map(({ url }) => ({ url, label })),
-      () => ({ ...visit, role: 'next' })
-    );
+    const label = vocabulary.types[tables.at(-1)!.type][0]!;
+    this.plan(links.map(({ url }) => ({ ...visit, url, label, role: 'next' })));
   }
 
-  /** Queues the links not met before, and counts them. */
-  private plan(links: Link[], rest: () => Omit<Visit, keyof Link>): number {
+  /** Queues the visits not planned before, and counts them. */
+  private plan(visits: Visit[]): number {
     const before = this.queue.length;
-    for (const { url, label } of links) {
-      if (this.planned.has(url.href) || !this.browser.mayVisit(url)) continue;
-      this.planned.add(url.href);
-      this.queue.push({ ...rest(), url, label });
+    for (const visit of visits) {
+      if (this.planned.has(visit.url.href) || !this.browser.mayVisit(visit.url))
+        continue;
+      this.planned.add(visit.url.href);
+      this.queue.push(visit);
     }
     return this.queue.length - before;
   }
-}
-
-const subjectOfPage = (page: Page): boolean =>
-  page.select('h1, h2, h3').some(heading => namesRecords(textOf(heading)));
-
-function isDeclaredEmpty(page: Page): boolean {
-  return (
-    page.lines.some(saysNoRecords) &&
-    !states(page.lines, 'down') &&
-    !page.lines.some(saysNotLoaded) &&
-    countDates(page.lines.join('\n')) < 3
-  );
 }

@@ -1,8 +1,9 @@
 import { FileReader } from '../formats/fileReader';
 import { Unreadable, type Table } from '../reading/grid';
-import { menuLinks, pagerLinks, recordLinks } from './links';
+import { menuLinks, recordLinks } from './links';
 import { findLoginForm } from './loginForm';
 import { Page } from './page';
+import { pagerLinks } from './pager';
 
 /** A saved page has no address, but its links need one to be resolved. */
 const NOWHERE = new URL('https://portal.invalid/');

@@ -1,6 +1,6 @@
 import type { Element } from 'domhandler';
 import { closest, textOf } from '../formats/dom';
-import { countDates } from '../reading/dates';
+import { looksLikeDate, splitRange } from '../reading/dates';
 import { namesRecords } from '../reading/labels';
 import vocabulary from '../reading/vocabulary.json';
 import { Phrases, wordsOf } from '../reading/words';
@@ -12,7 +12,7 @@ export interface Link {
   label: string;
 }
 
-interface Anchor extends Link {
+export interface Anchor extends Link {
   element: Element;
   /** Every text that describes it. */
   names: string[];
@@ -20,7 +20,6 @@ interface Anchor extends Link {
 
 const LONGEST_LABEL = 160;
 const NEVER = new Phrases(vocabulary.links.never);
-const NEXT = new Phrases(vocabulary.links.next);
 const MENUS = new Phrases(vocabulary.links.menus);
 const LOGIN = new Phrases(vocabulary.links.login);
 const OTHER_LOGINS = new Phrases(vocabulary.links.otherLogins);
@@ -34,7 +33,7 @@ export const isSignOutAddress = (url: URL): boolean =>
 const anchorsByPage = new WeakMap<Page, Anchor[]>();
 
 /** A page's links, less those that sign out, act or lead to other matters. */
-function safeAnchors(page: Page): Anchor[] {
+export function safeAnchors(page: Page): Anchor[] {
   const known = anchorsByPage.get(page);
   if (known) return known;
   const anchors = page
@@ -67,12 +66,13 @@ const isForbidden = (name: string): boolean =>
     wordsOf(name).replace(/nueva (ventana|pestana)|(ventana|pestana) nueva/, '')
   );
 
-/** A link beside a date opens that one record or news item. */
-function isDetail({ element }: Anchor): boolean {
-  const cell = closest(element, /^(td|li|table)$/);
-  const item = cell?.name === 'td' ? closest(cell, /^tr$/) : cell;
-  if (!item || select('table, ul, h1, h2', item).length > 0) return false;
-  return item.name === 'tr' && countDates(textOf(item)) > 0;
+/** A link in a dated row opens that one record or news item. */
+export function isDetail({ element }: Anchor): boolean {
+  const row = closest(element, /^(tr|table)$/);
+  if (row?.name !== 'tr' || select('table', row).length > 0) return false;
+  return select('td', row).some(cell =>
+    looksLikeDate(splitRange(textOf(cell))[0])
+  );
 }
 
 export const recordLinks = (page: Page): Link[] =>
@@ -102,52 +102,3 @@ export const frames = (page: Page): Link[] =>
       ? { url, label: attribs.title ?? '' }
       : [];
   });
-
-const withoutDigits = ({ pathname }: URL): string =>
-  pathname.replace(/;.*|\d+/g, '');
-
-/** The further pages of a listing: its "next" links, or else its numbered ones. */
-export function pagerLinks(page: Page): Link[] {
-  const anchors = safeAnchors(page).filter(
-    ({ url }) => url.href !== page.url.href
-  );
-  const says = (link: Anchor, test: (name: string) => boolean): boolean =>
-    link.names.some(test);
-  const next = anchors.filter(
-    link =>
-      /\bnext\b/i.test(link.element.attribs.rel ?? '') ||
-      says(link, name =>
-        NEXT.is(wordsOf(name).replace(/^(ir a|ver) | \d+( \w+)?$/g, ''))
-      )
-  );
-  if (next.length > 0) return next;
-  // `»` may mean "last", so the numbers are followed as well.
-  return anchors.filter(
-    link =>
-      says(link, name =>
-        /^([>›»→▶►]{1,2}|(p[aá]g(ina|\.) ?)?\[?\d{1,3}\]?)$/i.test(name)
-      ) &&
-      withoutDigits(link.url).startsWith(
-        withoutDigits(page.url).replace(/\.\w+$/, '')
-      ) &&
-      !isDetail(link)
-  );
-}
-
-/** A "next" that only a script or a form can follow hides records from us. */
-export function hasUnreachableNext(page: Page): boolean {
-  return page
-    .select('a[href^=javascript i], a[onclick], button, input[type=submit i]')
-    .filter(element => !('disabled' in element.attribs))
-    .filter(
-      element =>
-        !/disabled/.test(
-          `${element.attribs.class} ${(element.parent as Element).attribs?.class} ${element.attribs['aria-disabled'] === 'true' && 'disabled'}`
-        )
-    )
-    .some(
-      element =>
-        NEXT.is(wordsOf(textOf(element) || (element.attribs.value ?? ''))) ||
-        /Page\$\w+/.test(element.attribs.href ?? '')
-    );
-}

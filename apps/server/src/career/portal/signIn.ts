@@ -1,3 +1,4 @@
+import { textOf } from '../formats/dom';
 import type { Browser } from './browser';
 import { notUnderstood, SyncFailure } from './failure';
 import { frames, loginLinks, menuLinks, recordLinks } from './links';
@@ -59,7 +60,18 @@ export function checkSignedIn(loginPage: Page, answer: Page): void {
     new SyncFailure(code, 'the login was refused');
 
   if (!form?.username && asksForCode(answer)) throw fail('SECOND_FACTOR');
-  if (isInside) return;
+  // A page with a menu may still be a refusal, but then it says so out loud.
+  const headlines = answer
+    .select('h1, [role=alert], [class*=error]')
+    .map(textOf);
+  if (
+    isInside &&
+    !states(
+      headlines.filter(line => news.includes(line)),
+      'locked'
+    )
+  )
+    return;
   if (answer.status === 423 || states(news, 'locked'))
     throw fail('ACCOUNT_LOCKED');
   if (states(news, 'rejected')) throw fail('BAD_CREDENTIALS');

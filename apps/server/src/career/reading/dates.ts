@@ -1,4 +1,5 @@
 import { addDays, dayOf, isDay, type Day } from '@trayecto/domain/common/day';
+import { madridDay } from '@trayecto/domain/common/madrid';
 import { fold } from '@trayecto/domain/common/text';
 import vocabulary from './vocabulary.json';
 import { Phrases, wordsOf } from './words';
@@ -24,6 +25,7 @@ const EXCEL_DAY_ZERO = '1899-12-30';
 const OPEN_ENDS = new Phrases(vocabulary.openEnds);
 const WEEKDAY = /^(lun|mar|mie|jue|vie|sab|dom)[a-z]*\.?,? (?=\d+[^\d,]+\w+\W)/;
 const TIME = /(t|,? )\d{1,2}:\d\d[\d:.]*\s?(z|h|[ap]\.? ?m\.?|[+-][\d:]+)?$/;
+const ZONED_INSTANT = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 const FOOTNOTE = /\s*(\*+|\((\*+|\d|[a-z. ]+)\))$/;
 
 function monthNumber(word: string): number {
@@ -68,6 +70,8 @@ export function readDate(text: string): Day | null {
   // A date cell that lost its format shows Excel's count of days.
   if (/^[2-5]\d{4}([.,]0+)?$/.test(text))
     return addDays(EXCEL_DAY_ZERO, parseInt(text));
+  if (ZONED_INSTANT.test(text) && isDay(text.slice(0, 10)) && Date.parse(text))
+    return madridDay(new Date(text));
   const parts = dateParts(text);
   const day = parts && dayOf(...parts);
   return day && isDay(day) ? day : null;

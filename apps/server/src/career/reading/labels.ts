@@ -9,6 +9,10 @@ const LONGEST_TITLE = 100;
 const TYPES = Object.entries(vocabulary.types).map(([type, phrases]) => ({
   type: type as RecordType,
   phrases: new Phrases(phrases),
+  names: new Phrases([
+    ...phrases,
+    ...vocabulary.typesInSingular[type as RecordType],
+  ]),
 }));
 const SERVICE = new Phrases(vocabulary.types.service_period);
 const ANY_TYPE = new Phrases(Object.values(vocabulary.types).flat());
@@ -31,7 +35,9 @@ export function subjectOf(label: string): Subject | undefined {
     (a, b) => a.phrases.position(words) - b.phrases.position(words)
   );
   if (first) return first.type;
-  return gist(words).startsWith('servicios') ? 'service_period' : undefined;
+  return gist(words).startsWith('servicios')
+    ? 'service_period'
+    : typeNamed(label);
 }
 
 export function firstSubject(labels: readonly string[]): Subject | undefined {
@@ -54,16 +60,12 @@ export function namesRecords(text: string): boolean {
  * `Puesto: Inglés` merely mentions the word.
  */
 export function titleSubject(text: string): Subject | undefined {
-  if (text.length > LONGEST_TITLE) return undefined;
-  const subject = subjectOf(text);
-  if (
-    !subject ||
-    /^(puesto|destino|nombramiento|cese)\b[^:]*:\s*\S/i.test(text)
-  )
-    return undefined;
-  if (/^(trienios|sexenios)\b.*\d/i.test(text)) return undefined;
   const isSentence = text.endsWith('.') && text.split(' ').length > 5;
-  return !isSentence && (subject === 'other' || namesRecords(text))
+  // `Trienios: 3` is a figure, not the title of a table of them.
+  if (text.length > LONGEST_TITLE || isSentence || /:\s*\d{1,3}$/.test(text))
+    return undefined;
+  const subject = subjectOf(text);
+  return subject === 'other' || namesRecords(text) || typeNamed(text)
     ? subject
     : undefined;
 }
@@ -71,6 +73,8 @@ export function titleSubject(text: string): Subject | undefined {
 /** The type that a text is nothing but the name of. */
 export function typeNamed(text: string): RecordType | undefined {
   const words = gist(wordsOf(text));
-  if (/^servicios?$/.test(words)) return 'service_period';
-  return TYPES.find(({ phrases }) => phrases.is(words))?.type;
+  return TYPES.find(({ names }) => names.is(words))?.type;
 }
+
+/** `Servicios` alone may be the career, or all that a portal offers. */
+export const isVague = (text: string): boolean => wordsOf(text) === 'servicios';

@@ -1,3 +1,4 @@
+import type { RecordType } from '@trayecto/domain/career/record';
 import { looksLikeDate } from './dates';
 import {
   readHeading,
@@ -73,3 +74,15 @@ export const hasStartAndEnd = (layout: Layout): boolean =>
 
 export const sameLayout = (a: Layout, b: Layout): boolean =>
   JSON.stringify(a.columns) === JSON.stringify(b.columns);
+
+/** Without a school column, dates may be about anything: a course, a deadline. */
+export function holdsRecords(
+  layout: Layout,
+  type: RecordType | undefined
+): boolean {
+  const { school, foreign, range } = layout.columns;
+  if (school) return true;
+
+  const isPeriods = hasStartAndEnd(layout) || !!range;
+  return !foreign && (isPeriods || (!!type && type !== 'service_period'));
+}

@@ -81,6 +81,13 @@ function readDates(
   return [startDate, endDate];
 }
 
+/** A row whose only date is an end is a termination. */
+function unlabelledType(cells: string[], { columns }: Layout): RecordType {
+  const isOnlyEnd =
+    columns.end && !columns.start && cells.filter(looksLikeDate).length === 1;
+  return isOnlyEnd ? 'termination' : 'service_period';
+}
+
 export function readRecord(row: Row, context: RowContext): ReadRecord {
   const { layout } = context;
   const cells = row.cells.map(tidy);
@@ -93,7 +100,7 @@ export function readRecord(row: Row, context: RowContext): ReadRecord {
     typeNamed(text('recordType')) ??
     context.type ??
     typeNamed(text('kind')) ??
-    'service_period';
+    unlabelledType(cells, layout);
   const [startDate, endDate] = readDates(row, cells, layout, type);
   const name = text('school') || (context.school ?? '');
   const code = /^\d{7,8}$/.test(text('schoolCode')) ? text('schoolCode') : '';

@@ -1,3 +1,4 @@
+import { looksLikeDate } from './dates';
 import vocabulary from './vocabulary.json';
 import { Phrases, wordsOf } from './words';
 
@@ -32,3 +33,44 @@ export const saysNoRecords = (text: string): boolean =>
 /** `Cargando…` or an error, standing where the rows should be. */
 export const saysNotLoaded = (text: string): boolean =>
   NOT_LOADED.starts(wordsOf(text));
+
+export const isRemark = (text: string): boolean =>
+  isTotal(text) || isFooter(text) || text.endsWith(':');
+
+/** A total, a pager or a footer inside a table. `school` is that column's cell. */
+export function isRemarkRow(
+  cells: readonly string[],
+  school: string,
+  isDated: boolean
+): boolean {
+  const values = valuesOf(cells);
+  const [first = ''] = values;
+  if (isDated)
+    return (
+      isRemark(first) && (!school || school === first || looksLikeDate(school))
+    );
+  if (looksLikeSchool(school)) return false;
+  return (
+    values.some(isTotal) ||
+    isRemark(first) ||
+    /^curso\b/i.test(first) ||
+    values.every(text => /^\W*\d{0,4}\W*$/.test(text))
+  );
+}
+
+/** Judged with no header to go by. Labelled values (`Alta: …`) are not a record. */
+export function looksLikeRecord(
+  cells: readonly string[],
+  isLabelled: boolean
+): boolean {
+  if (
+    cells.some(cell => /:$|^(fecha|f\.|centro( actual)?$|destino)/i.test(cell))
+  )
+    return false;
+  const dates = cells.map(looksLikeDate);
+  const hasPeriod = dates.some((isDate, at) => isDate && dates[at + 1]);
+  return (
+    (isLabelled && hasPeriod) ||
+    (dates.includes(true) && cells.some(looksLikeSchool))
+  );
+}

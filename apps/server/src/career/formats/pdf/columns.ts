@@ -1,29 +1,36 @@
-import { countDates, isOpenEnd } from '../../reading/dates';
+import { countDates, isOpenEnd, looksLikeDate } from '../../reading/dates';
 import { dateColumns } from '../../reading/layout';
 import type { PdfHeader } from './header';
 import { overlap, type Extent, type Line, type Piece } from './lines';
 
 /** Points by which aligned edges may differ. */
-const SLACK = 1.5;
+export const EDGE_SLACK = 1.5;
+/** What a piece's fit in a column loses, beside the points of distance to it. */
+const PENALTY = { wrongKind: 150, sharedCell: 60 };
 
 export interface PlacedLine extends Line {
   cells: string[];
-  /** Some of its text runs across columns, as a title's does. */
-  crossesColumns: boolean;
+  /** It runs across columns, as a title or a sentence does. */
+  isProse: boolean;
 }
 
-const touched = (piece: Piece, columns: readonly Extent[]): number[] =>
+const touched = (piece: Extent, columns: readonly Extent[]): number[] =>
   columns.flatMap((column, at) => (overlap(piece, column) > 0 ? at : []));
 
-/** A heading is narrower than its column, whose width only the rows show. */
-function columnExtents(header: PdfHeader, lines: Line[]): Extent[] {
-  const extents = header.columns.map(({ left, right }) => ({ left, right }));
-  const isDated = lines.map(
-    line => countDates(line.text) > 0 && line.pieces.length > 1
+function isProse({ pieces, text }: Line, header: PdfHeader): boolean {
+  const isOnePhrase = pieces.length > 1 && pieces[0]!.order === pieces.at(-1)!.order;
+  return (
+    (isOnePhrase && countDates(text) < 2) ||
+    pieces.some(piece => touched(piece, header.columns).length > 1)
   );
+}
+
+/** A heading is narrower than its column, whose width only the rows show. */
+function widen(extents: Extent[], header: PdfHeader, lines: Line[]): void {
+  const isDated = lines.map(line => countDates(line.text) > 0 && !isProse(line, header) && line.pieces.length > 1);
   for (const [index, line] of lines.entries()) {
     const isInRow = [index - 1, index, index + 1].some(
-      at => isDated[at] && Math.abs(lines[at]!.y - line.y) < 1.4 * line.size
+      at => isDated[at] && Math.abs(lines[at]!.y - line.y) < 1.6 * line.size
     );
     for (const piece of isInRow ? line.pieces : []) {
       const [only, second] = touched(piece, header.columns);
@@ -33,42 +40,46 @@ function columnExtents(header: PdfHeader, lines: Line[]): Extent[] {
       extent.right = Math.max(extent.right, piece.right);
     }
   }
-  return extents;
+  }
+
+/** The columns, in order from left to right, that give the best total fit. */
+function bestColumns(pieces: Piece[], fits: number[][]): number[] {
+  let paths = [{ total: 0, columns: [] as number[] }];
+  for (const [index, row] of fits.entries()) {
+    const sharing = pieces[index - 1]?.order === pieces[index]!.order ? 0 : PENALTY.sharedCell;
+    paths = row.map((fit, column) => {
+      const totals = paths
+        .slice(0, column + 1)
+        .map(({ total, columns }) => total - (columns.at(-1) === column ? sharing : 0));
+      const best = Math.max(...totals);
+      return { total: best + fit, columns: [...paths[totals.indexOf(best)]!.columns, column] };
+    });
+  }
+  return paths.reduce((a, b) => (b.total > a.total ? b : a)).columns;
 }
 
-/** Puts each piece of text in its column: an empty cell leaves no trace in a PDF. */
-export function placeLines(header: PdfHeader, lines: Line[]): PlacedLine[] {
-  const extents = columnExtents(header, lines);
+/**
+ * Puts each piece of text in its column, by position: an empty cell leaves no
+ * trace in a PDF. `extents` keeps what is learnt of the columns for later pages.
+ */
+export function placeLines(header: PdfHeader, extents: Extent[], lines: Line[]): PlacedLine[] {
+ widen(extents, header, lines);
   const dates = dateColumns(header.layout);
 
-  function columnOf(piece: Piece, taken: Set<number>): number {
-    const aligned = header.columns.findIndex(
-      ({ left }) => Math.abs(left - piece.left) < SLACK
-    );
-    if (aligned >= 0) return aligned;
-    const isDate = countDates(piece.text) > 0 || isOpenEnd(piece.text);
-    const fit = (extent: Extent, at: number): number => {
+  function fitsOf(piece: Piece): number[] {
+    const isDate = looksLikeDate(piece.text) || (piece.text.length > 1 && isOpenEnd(piece.text));
+    return extents.map((extent, at) => {
+      if (Math.abs(header.columns[at]!.left - piece.left) < EDGE_SLACK) return 2 * PENALTY.sharedCell;
       const shared = overlap(piece, extent);
-      if (shared > 0) return shared;
-      const isUnlikely = taken.has(at) || dates.includes(at) !== isDate;
-      return isUnlikely ? shared * 10 - 50 : shared;
-    };
-    const fits = extents.map(fit);
-    return fits.indexOf(Math.max(...fits));
+      if (shared > 0) return (100 * shared) / (piece.right - piece.left);
+      return dates.includes(at) === isDate ? shared : shared - PENALTY.wrongKind;
+    });
   }
 
   return lines.map(line => {
     const cells = extents.map(() => '');
-    const taken = new Set(
-      line.pieces.flatMap(piece => touched(piece, extents))
-    );
-    for (const piece of line.pieces) {
-      const at = columnOf(piece, taken);
-      cells[at] = `${cells[at]} ${piece.text}`.trim();
-    }
-    const crossesColumns = line.pieces.some(
-      piece => touched(piece, header.columns).length > 1
-    );
-    return { ...line, cells, crossesColumns };
+    for (const [index, at] of bestColumns(line.pieces, line.pieces.map(fitsOf)).entries())
+      cells[at] = `${cells[at]} ${line.pieces[index]!.text}`.trim();
+    return { ...line, cells, isProse: isProse(line, header) };
   });
 }

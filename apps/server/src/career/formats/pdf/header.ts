@@ -1,4 +1,3 @@
-import { countDates } from '../../reading/dates';
 import { readHeading } from '../../reading/headings';
 import { titleSubject } from '../../reading/labels';
 import { readLayout, type Layout } from '../../reading/layout';
@@ -6,7 +5,7 @@ import { overlap, type Extent, type Line, type Piece } from './lines';
 
 const MAX_LINES = 5;
 /** In font sizes: between the rows of a header, and between a heading's lines. */
-const ROW_GAP = 2.6;
+const ROW_GAP = 3.6;
 const WRAP_GAP = 1.4;
 
 export interface PdfHeader {
@@ -18,12 +17,10 @@ export interface PdfHeader {
 }
 
 export const isHeaderLine = (line: Line): boolean =>
-  line.pieces.length > 1 &&
-  countDates(line.text) === 0 &&
-  line.pieces.some(({ text }) => {
-    const field = readHeading(text)?.field;
-    return field && /^(start|end|range|date)$/.test(field);
-  });
+  !/\d{2}/.test(line.text) &&
+  line.pieces.some(({ text }) =>
+    /^(start|end|range|date)$/.test(readHeading(text)?.field ?? '')
+  );
 
 /** Stacks the pieces that lie over each other into headings. */
 function stack(lines: Line[]): PdfHeader['columns'] {
@@ -55,72 +52,83 @@ function stack(lines: Line[]): PdfHeader['columns'] {
   });
 }
 
+/** A `Periodo` centred between `Desde` and `Hasta` is over no column of its own. */
+function withoutGroups(columns: PdfHeader['columns']): PdfHeader['columns'] {
+  const fieldAt = (at: number): string | undefined => readHeading(columns[at]?.text ?? '')?.field;
+  return columns.filter(
+    (_, at) => !(/^(range|date)$/.test(fieldAt(at) ?? '') && fieldAt(at - 1) === 'start' && fieldAt(at + 1) === 'end')
+  );
+}
+
+const gapAbove = (lines: Line[], index: number): number =>
+  ((lines[index]?.y ?? Infinity) - lines[index - 1]!.y) /
+  lines[index - 1]!.size;
+
+/** Whether a line under a header is rather the top of its first row. */
+function belongsBelow(lines: Line[], from: number, last: number): boolean {
+  const lead = gapAbove(lines, last) - gapAbove(lines, last + 1);
+  if (Math.abs(lead) > 0.05) return lead > 0;
+  // At equal gaps: a heading's own lines are drawn one after the other.
+  const above = lines.slice(from, last).flatMap(line => line.pieces);
+  return !lines[last]!.pieces.every(
+    piece =>
+      /^\p{Ll}/u.test(piece.text) ||
+      above.some(
+        other => other.order === piece.order - 1 && overlap(other, piece) > 0
+      )
+  );
+}
+
+/** Mostly how many fields it names. Between equals, wrapped headings stay whole. */
+function meritOf({ from, to, layout }: PdfHeader, lines: Line[]): number {
+  const fields = Object.keys(layout.columns).length;
+  let merit = fields + layout.splitDates.length + layout.score / 100;
+  for (let index = from + 1; index < to; index++) {
+    merit += gapAbove(lines, index) <= WRAP_GAP ? 0.02 : -0.02;
+    if (belongsBelow(lines, from, index)) merit -= 0.1;
+  }
+  return merit;
+}
+
 /** The best reading of the lines around one that has a date heading. */
 function headerAround(
   lines: Line[],
   core: number,
   floor: number
 ): PdfHeader | undefined {
-  const gap = (index: number): number =>
-    (lines[index]!.y - lines[index - 1]!.y) / lines[core]!.size;
-  const mayJoin = (line: Line | undefined): boolean =>
-    !!line &&
-    !/\d{2}/.test(line.text) &&
-    Math.abs(line.size - lines[core]!.size) < 1 &&
-    !(
-      line.pieces.length === 1 &&
-      titleSubject(line.text) &&
-      !readHeading(line.text)?.isExact
+  const mayJoin = (index: number, gap: number): boolean => {
+    const { text, size, pieces } = lines[index]!;
+    const isTitle =
+      pieces.length === 1 && titleSubject(text) && !readHeading(text)?.isExact;
+    return (
+      Math.abs(index - core) < MAX_LINES &&
+      gap <= ROW_GAP &&
+      !/\d{2}/.test(text) &&
+      Math.abs(size - lines[core]!.size) < 1 &&
+      !isTitle
     );
+  };
   let [top, bottom] = [core, core + 1];
-  while (
-    top > floor &&
-    core - top < MAX_LINES - 1 &&
-    mayJoin(lines[top - 1]) &&
-    gap(top) <= ROW_GAP
-  )
-    top--;
-  while (
-    bottom - core < MAX_LINES &&
-    mayJoin(lines[bottom]) &&
-    gap(bottom) <= ROW_GAP
-  )
-    bottom++;
+  while (top > floor && mayJoin(top - 1, gapAbove(lines, top))) top--;
+  while (lines[bottom] && mayJoin(bottom, gapAbove(lines, bottom))) bottom++;
 
-  let best: { header: PdfHeader; merit: number } | undefined;
+  const readings: PdfHeader[] = [];
   for (let from = top; from <= core; from++)
     for (let to = core + 1; to <= bottom; to++) {
-      const columns = stack(lines.slice(from, to));
+      const columns = withoutGroups(stack(lines.slice(from, to)));
       const layout = readLayout(columns.map(column => column.text));
-      if (!layout) continue;
-      let merit =
-        Object.keys(layout.columns).length +
-        layout.splitDates.length +
-        layout.score / 100;
-      if (layout.columns.range && layout.columns.start) merit -= 1.03;
-      for (let index = from + 1; index < to; index++)
-        merit += gap(index) <= WRAP_GAP ? 0.02 : -0.02;
-      if (!best || merit > best.merit)
-        best = { header: { from, to, columns, layout }, merit };
+      if (layout) readings.push({ from, to, columns, layout });
     }
-  return best?.header;
+  return readings.sort((a, b) => meritOf(b, lines) - meritOf(a, lines))[0];
 }
 
 /** A page's table headers, from the top. */
 export function findHeaders(lines: Line[]): PdfHeader[] {
   const headers: PdfHeader[] = [];
   for (let index = 0; index < lines.length; index++) {
-    const line = lines[index]!;
-    const isCandidate =
-      isHeaderLine(line) ||
-      (countDates(line.text) === 0 &&
-        readHeading(line.text)?.isExact &&
-        /^(start|end)$/.test(readHeading(line.text)!.field));
-    const header =
-      isCandidate && headerAround(lines, index, headers.at(-1)?.to ?? 0);
-    if (!header || header.layout.score < 5) continue;
-    // `Puesto | Fecha` may be wrapped text; a header has no figures in it.
-    if (header.columns.some(column => /\d{2}/.test(column.text))) continue;
+    if (!isHeaderLine(lines[index]!)) continue;
+    const header = headerAround(lines, index, headers.at(-1)?.to ?? 0);
+    if (!header || Object.keys(header.layout.columns).length < 2) continue;
     headers.push(header);
     index = header.to - 1;
   }

@@ -1,18 +1,15 @@
-import { getDocumentProxy } from 'unpdf';
 import { DATES_IN_TEXT } from '../../reading/dates';
-import { TooLarge, Unreadable } from '../../reading/grid';
 import { tidy } from '../../reading/words';
-
-const MAX_PAGES = 500;
+import type { Glyph } from './glyphs';
 
 export interface Extent {
   left: number;
   right: number;
 }
 
+/** Text that is all in one cell. */
 export interface Piece extends Extent {
   text: string;
-  /** Of its baseline, growing down the page. */
   y: number;
   size: number;
   /** When it was drawn. */
@@ -27,50 +24,79 @@ export interface Line {
   text: string;
 }
 
+/** Gaps, in font sizes: within a word, between words, and in justified text. */
+const [LETTER_GAP, WORD_GAP, JUSTIFIED_GAP] = [0.12, 0.36, 8];
+
 /** Negative when they are apart. */
 export const overlap = (a: Extent, b: Extent): number =>
   Math.min(a.right, b.right) - Math.max(a.left, b.left);
 
-/** The library joins tightly set cells, so a date is cut out of its neighbours. */
-function cutAtDates(piece: Piece): Piece[] {
-  const { text, left, right } = piece;
-  const cuts = [...text.matchAll(DATES_IN_TEXT)].flatMap(match => [
-    match.index,
-    match.index + match[0].length,
-  ]);
-  const xOf = (index: number): number =>
-    left + ((right - left) * index) / text.length;
-  return [0, ...cuts]
-    .map((from, at) => {
-      const to = cuts[at] ?? text.length;
-      const part = text.slice(from, to).trim();
-      return { ...piece, text: part, left: xOf(from), right: xOf(to) };
-    })
-    .filter(part => part.text);
+/** What joins two characters of one cell, or null if they may be in two. */
+function joint(last: Glyph, next: Glyph, spaces: Glyph[], drawsSpaces: boolean): string | null {
+  const gap = (next.left - last.right) / last.size;
+  if (Math.abs(next.y - last.y) > 0.3 * last.size || gap < -0.5) return null;
+  const [space, second] = spaces;
+  if (!space) {
+    if (gap < LETTER_GAP) return '';
+    return gap < WORD_GAP && (last.run === next.run || !drawsSpaces) ? ' ' : null;
+  }
+  if (second) return gap < 2 * WORD_GAP ? ' ' : null;
+  const isJustified = last.run === next.run && gap < JUSTIFIED_GAP;
+  return isJustified || next.left - space.right < LETTER_GAP * last.size ? ' ' : null;
+}
+
+/** Characters in drawing order, as phrases. A space between words is a null. */
+function phrasesOf(glyphs: Glyph[]): (Glyph | null)[][] {
+  const phrases: (Glyph | null)[][] = [];
+  // Some programs leave a gap between words in place of a space.
+  const drawsSpaces = glyphs.some(glyph => glyph.text === ' ');
+  let spaces: Glyph[] = [];
+  for (const glyph of glyphs) {
+    if (!glyph.text.trim()) {
+      spaces.push(glyph);
+      continue;
+    }
+    const phrase = phrases.at(-1);
+    const between = phrase ? joint(phrase.at(-1)!, glyph, spaces, drawsSpaces) : null;
+    if (between === null) phrases.push([glyph]);
+    else phrase!.push(...(between ? [null, glyph] : [glyph]));
+    spaces = [];
+  }
+  return phrases;
+}
+
+/** In a fixed-width listing a single space may be all that parts two dates. */
+function piecesOf(phrase: (Glyph | null)[], order: number): Piece[] {
+  const letters = phrase.map(glyph => glyph?.text[0] ?? ' ').join('');
+  const cuts = [...letters.matchAll(DATES_IN_TEXT)].flatMap(({ index, 0: date }) => [index, index + date.length]);
+  return [0, ...cuts].flatMap((from, at) => {
+    const part = phrase.slice(from, cuts[at]);
+    const [first, last] = [part.find(Boolean), part.findLast(Boolean)];
+    if (!first || !last) return [];
+    const spelled = part.map(glyph => glyph?.text ?? ' ').join('');
+    const text = tidy(spelled.replace(/[ﬀ-ﬆ]/g, ligature => ligature.normalize('NFKC')));
+    return { text, left: first.left, right: last.right, y: first.y, size: first.size, order };
+  });
 }
 
 function toLine(members: Piece[]): Line {
-  const runs: Piece[] = [];
-  for (const piece of members.sort((a, b) => a.left - b.left)) {
-    const last = runs.at(-1);
-    const gap = last ? (piece.left - last.right) / piece.size : Infinity;
-    // Bold is sometimes faked by drawing the text twice.
-    if (last?.text === piece.text && piece.left - last.left < 1) continue;
-    if (!last || gap > 0.35 || gap < -0.5) runs.push(piece);
-    else {
-      last.text += (gap > 0.12 ? ' ' : '') + piece.text;
-      last.right = piece.right;
-    }
-  }
+  // Bold is sometimes faked by drawing the text twice.
+  const pieces = members
+    .toSorted((a, b) => a.left - b.left)
+    .filter((piece, at, all) => all[at - 1]?.text !== piece.text || piece.left - all[at - 1]!.left > 1);
   return {
     y: members[0]!.y,
-    size: Math.max(...members.map(piece => piece.size)),
-    pieces: runs.flatMap(cutAtDates),
-    text: runs.map(run => run.text).join(' '),
+    size: pieces.reduce((size, piece) => Math.max(size, piece.size), 0),
+    pieces,
+    text: pieces.map(piece => piece.text).join(' '),
   };
 }
 
-function toLines(pieces: Piece[]): Line[] {
+/** A page's lines from the top, without what is written across them, such as a margin stamp. */
+export function linesOf(glyphs: Glyph[]): Line[] {
+  const angles = glyphs.map(glyph => glyph.angle).sort((a, b) => a - b);
+  const usual = angles[angles.length >> 1];
+  const pieces = phrasesOf(glyphs.filter(glyph => glyph.angle === usual)).flatMap(piecesOf);
   const groups: Piece[][] = [];
   for (const piece of pieces.sort((a, b) => a.y - b.y)) {
     const group = groups.at(-1);
@@ -78,61 +104,4 @@ function toLines(pieces: Piece[]): Line[] {
     else groups.push([piece]);
   }
   return groups.map(toLine);
-}
-
-/** Each page's lines of text, from the top. */
-export async function pdfLines(bytes: Buffer): Promise<Line[][]> {
-  const pdf = await getDocumentProxy(new Uint8Array(bytes), {
-    verbosity: 0,
-  }).catch((error: Error) => {
-    if (error.name !== 'PasswordException') throw error;
-    throw new Unreadable(
-      'El PDF está protegido con contraseña. Ábrelo y guarda una copia sin ella.'
-    );
-  });
-  if (pdf.numPages > MAX_PAGES)
-    throw new TooLarge(`El PDF tiene más de ${MAX_PAGES} páginas.`);
-
-  const pages: Line[][] = [];
-  for (let number = 1; number <= pdf.numPages; number++) {
-    const page = await pdf.getPage(number);
-    const { items } = await page.getTextContent();
-    const drawn = items
-      .filter(item => 'str' in item)
-      .filter(item => tidy(item.str));
-    // The way most of the text runs is "across"; the rest is a margin stamp.
-    const turns = drawn.map(
-      ({ transform: [a, b] }) =>
-        (Math.round(Math.atan2(b, a) / (Math.PI / 12)) + 24) % 24
-    );
-    const across = turns.toSorted((a, b) => a - b)[turns.length >> 1] ?? 0;
-    const [cos, sin] = [Math.cos, Math.sin].map(of =>
-      of((across * Math.PI) / 12)
-    ) as [number, number];
-    const pieces = drawn.flatMap(({ str, width, transform }, order) => {
-      if (turns[order] !== across) return [];
-      const [, , c, d, x, y] = transform as number[] as [
-        number,
-        number,
-        number,
-        number,
-        number,
-        number,
-      ];
-      const left = x * cos + y * sin;
-      const size = Math.abs(d * cos - c * sin) || 1;
-      return {
-        text: tidy(str),
-        left,
-        right: left + width,
-        y: x * sin - y * cos,
-        size,
-        order,
-      };
-    });
-    pages.push(toLines(pieces));
-    page.cleanup();
-  }
-  await pdf.loadingTask.destroy();
-  return pages;
 }

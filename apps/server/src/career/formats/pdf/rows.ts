@@ -1,4 +1,3 @@
-import { countDates } from '../../reading/dates';
 import { typeNamed } from '../../reading/labels';
 import { dateColumns, type Layout } from '../../reading/layout';
 import { isFooter, isTotal } from '../../reading/rowKinds';
@@ -7,6 +6,7 @@ import { MAX_LEADING } from './margins';
 
 /** Points within which two gaps are the same. */
 const SLACK = 0.4;
+const MAX_LINES_BETWEEN = 40;
 const DATE_START =
   /^((del|desde) )?(\d{1,2}[/.-]\s?\w|\d{1,2} (de\b|[a-z]{3}\w*\.?( \d|$))|\d{4}[/-]\d\d?[/-])/i;
 
@@ -18,10 +18,10 @@ export interface Block {
 
 /** Whether a line is a title, a total or a remark, however close to a row. */
 export function standsAlone(line: PlacedLine): boolean {
-  const { text, cells, crossesColumns, pieces } = line;
+  const { text, cells, isProse, pieces } = line;
   const leads = pieces.length === 1 && !!cells[0];
   return (
-    crossesColumns ||
+    isProse ||
     isTotal(text) ||
     isFooter(text) ||
     /^curso\b.*\d/i.test(text) ||
@@ -34,15 +34,7 @@ function findAnchors(lines: PlacedLine[], layout: Layout): number[] {
   const [first, second] = dateColumns(layout) as [number, number?];
   const begins = (line: PlacedLine | undefined, column = first): boolean => {
     const cell = line?.cells[column] ?? '';
-    const isSentence =
-      line?.crossesColumns &&
-      countDates(line.text) < 2 &&
-      line.pieces.length < 4;
-    if (
-      isSentence &&
-      line.pieces.every(piece => piece.order === line.pieces[0]!.order)
-    )
-      return false;
+    if (line?.isProse && line.pieces[0]!.order === line.pieces.at(-1)!.order) return false;
     return layout.splitDates.includes(column)
       ? /^\d\d?$/.test(cell)
       : DATE_START.test(cell);
@@ -67,42 +59,43 @@ function findAnchors(lines: PlacedLine[], layout: Layout): number[] {
   });
 }
 
-/** The widest gap that still joins two lines of a cell. */
-function wrapLimit(lines: PlacedLine[], anchors: number[]): number {
-  const gap = (index: number): number => lines[index]!.y - lines[index - 1]!.y;
-  const ceiling = MAX_LEADING * (lines[anchors[0] ?? 0]?.size ?? 0);
-  const rowGap = Math.min(
-    ...anchors.filter((at, index) => anchors[index - 1] === at - 1).map(gap)
-  );
-  const wrapsAreTighter = lines.some(
-    (_, at) => at > 0 && gap(at) < rowGap - SLACK
-  );
-  return Math.min(ceiling, wrapsAreTighter ? rowGap - SLACK : rowGap + SLACK);
+/** The widest gap that still joins two lines of a cell. `cuts` are where records begin. */
+function wrapLimit(lines: PlacedLine[], size: number, cuts: number[]): number {
+  const rowGap = Math.min(...cuts.map(at => lines[at]!.y - lines[at - 1]!.y));
+  const lastY: number[] = [];
+  let leading = Infinity;
+  for (const { cells, y } of lines)
+    for (const [column, cell] of cells.entries()) {
+      if (!cell) continue;
+      leading = Math.min(leading, y - (lastY[column] ?? -Infinity));
+      lastY[column] = y;
+    }
+  return Math.min(MAX_LEADING * size, leading < rowGap - SLACK ? rowGap - SLACK : rowGap + SLACK);
 }
 
 /**
- * The line that starts the lower of two records: the one after the widest gap,
- * whether cells are aligned to the top or the middle. Where gaps are equal,
- * the order of drawing tells, since a row is drawn whole before the next.
+ * The line that starts the lower of two records. Most programs draw a row whole
+ * before the next, which rules out some cuts; of the rest, the widest gap wins,
+ * and between equal gaps cells are taken to hang from the top.
  */
 function boundary(lines: PlacedLine[], upper: number, lower: number): number {
-  const cuts = Array.from({ length: lower - upper }, (_, at) => upper + 1 + at);
-  const gap = (index: number): number => lines[index]!.y - lines[index - 1]!.y;
-  const widest = Math.max(...cuts.map(gap));
-  const tied = cuts.filter(cut => gap(cut) > widest - SLACK);
-  const orders = (from: number, to: number): number[] =>
-    lines
-      .slice(from, to)
-      .flatMap(line => line.pieces.map(piece => piece.order));
-  const isClean = (cut: number): boolean =>
-    Math.max(...orders(upper, cut)) < Math.min(...orders(cut, lower + 1));
-  return tied.findLast(isClean) ?? tied.at(-1)!;
+  const between = lines.slice(upper, Math.min(lower, upper + MAX_LINES_BETWEEN) + 1);
+  const orders = between.map(line => line.pieces.map(piece => piece.order));
+  const cuts = between.slice(1).map((line, at) => ({
+    index: upper + at + 1,
+    gap: line.y - between[at]!.y,
+    isClean: Math.max(...orders.slice(0, at + 1).flat()) < Math.min(...orders.slice(at + 1).flat()),
+  }));
+  const likely = cuts.some(cut => cut.isClean) ? cuts.filter(cut => cut.isClean) : cuts;
+  const widest = Math.max(...likely.map(cut => cut.gap));
+  return likely.findLast(cut => cut.gap > widest - SLACK)!.index;
 }
 
 /** Gathers the wrapped lines of each record around the line of its dates. */
 export function groupLines(lines: PlacedLine[], layout: Layout): Block[] {
   const anchors = findAnchors(lines, layout);
-  const limit = wrapLimit(lines, anchors);
+  const cuts = anchors.slice(1).map((lower, at) => boundary(lines, anchors[at]!, lower));
+  const limit = wrapLimit(lines, lines[anchors[0] ?? 0]?.size ?? 0, cuts);
   const blocks: Block[] = [];
   let next = 0;
   const looseUntil = (end: number): void => {
@@ -112,10 +105,7 @@ export function groupLines(lines: PlacedLine[], layout: Layout): Block[] {
 
   let floor = 0;
   for (const [index, anchor] of anchors.entries()) {
-    const following = anchors[index + 1];
-    const ceiling = following
-      ? boundary(lines, anchor, following)
-      : lines.length;
+    const ceiling = cuts[index] ?? lines.length;
     const joins = (at: number, neighbour: number): boolean =>
       Math.abs(lines[at]!.y - lines[neighbour]!.y) <= limit &&
       lines[at]!.size < lines[anchor]!.size + 1 &&
