@@ -28,9 +28,9 @@ function ordinal(day: Day): number {
 
 function dayAtOrdinal(place: number): Day {
   const { years, months, days } = inUnits(place);
+  const lastDay = addDays(dayOf(years, months + 2, 1), -1);
   const day = dayOf(years, months + 1, days + 1);
-  const isPastFebruary = months === 1 && !isDay(day);
-  return isPastFebruary ? addDays(dayOf(years, 3, 1), -1) : day;
+  return days === MONTH - 1 || !isDay(day) ? lastDay : day;
 }
 
 function inUnits(days: number): ServiceTime {

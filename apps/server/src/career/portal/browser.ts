@@ -1,6 +1,6 @@
 import { CookieJar } from 'tough-cookie';
 import { isLoopback } from '../../platform/settings';
-import { notUnderstood, SyncFailure } from './failure';
+import { notUnderstood, SyncFailure, tookTooLong } from './failure';
 import { isSignOutAddress } from './links';
 import { Page } from './page';
 
@@ -127,7 +127,7 @@ export class Browser {
   // The cause is dropped on purpose: it can quote the request.
   private lostConnection(): never {
     throw this.signal.aborted
-      ? new SyncFailure('TIMEOUT', 'the portal took too long')
+      ? tookTooLong()
       : new SyncFailure('PORTAL_DOWN', 'the connection failed');
   }
 }

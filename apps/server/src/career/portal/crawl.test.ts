@@ -81,6 +81,37 @@ describe('reaching the records', () => {
         '/h.pdf': reply(PDF),
       },
     ],
+    [
+      'past the latest post on the home page',
+      {
+        '/home': `<table><tr><td>Lo último<td>IES Sur<td>01/09/2020</table>${link('/servicios', 'Hoja de servicios')}`,
+      },
+    ],
+    [
+      'past a box to sign in again',
+      {
+        '/home': LOGIN_FORM + link('/servicios', 'Hoja de servicios'),
+        '/servicios': LOGIN_FORM + years(2020),
+      },
+    ],
+    [
+      'with a fresh token in every menu',
+      {
+        '/servicios': (response, hit) =>
+          reply(
+            years(2020) +
+              link(`/servicios?t=${portal.hits.length}`, 'Servicios prestados')
+          )(response, hit),
+      },
+    ],
+    [
+      'beside services of another kind',
+      {
+        '/home':
+          link('/x', 'Servicios') + link('/servicios', 'Hoja de servicios'),
+        '/x': 'Comedor y transporte',
+      },
+    ],
     ['by two addresses', { '/home': MENU, '/hoja': years(2020) }],
     [
       'past deadlines on the home page',

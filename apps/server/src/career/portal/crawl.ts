@@ -1,6 +1,5 @@
-import type { FileReader } from '../formats/fileReader';
 import { htmlGrids, pageTitle } from '../formats/htmlGrids';
-import type { Table } from '../reading/grid';
+import { UnknownHeadings, type Table } from '../reading/grid';
 import { isVague, subjectOf } from '../reading/labels';
 import { readTables } from '../reading/readTables';
 import vocabulary from '../reading/vocabulary.json';
@@ -30,12 +29,13 @@ export class Crawl {
   private readonly listings: Table[][] = [];
   private readonly queue: Visit[] = [];
   private readonly planned = new Set<string>();
+  private readonly metLinks = new Set<string>();
   private readonly contents = new Set<string>();
   private isUnderstood = false;
 
   constructor(
     private readonly browser: Browser,
-    private readonly files: Pick<FileReader, 'read'>
+    private readonly readPdf: (bytes: Buffer, label: string) => Promise<Table[]>
   ) {}
 
   async from(home: Page): Promise<Table[][]> {
@@ -50,10 +50,10 @@ export class Crawl {
   private async read(page: Page, visit: Visit): Promise<void> {
     if (page.status === 404 && visit.role === 'menu') return;
     if (page.status >= 400) throw uselessPage(page, `status ${page.status}`);
-    if (findLoginForm(page)?.username)
-      throw notUnderstood('the session was lost');
 
     const tables = await this.tablesOf(page, visit);
+    if (tables.length === 0 && visit.depth > 0 && findLoginForm(page)?.username)
+      throw notUnderstood('the session was lost');
     const links = recordLinks(page);
     const onward = { depth: visit.depth + 1, linksBefore: links.length };
     const hasPlainLink = links.some(
@@ -62,7 +62,7 @@ export class Crawl {
         (subjectOf(label) ?? 'service_period') === 'service_period'
     );
     const newLinks = this.plan(
-      links.map(link => ({
+      this.unmet(links).map(link => ({
         ...link,
         ...onward,
         role: hasPlainLink && isVague(link.label) ? 'menu' : 'records',
@@ -107,11 +107,18 @@ export class Crawl {
   }
 
   private async tablesOf(page: Page, visit: Visit): Promise<Table[]> {
-    if (page.isPdf) return this.files.read(page.bytes, [visit.label]);
+    if (page.isPdf) return this.readPdf(page.bytes, visit.label);
     const labels = [visit.label, pageTitle(page.document)];
-    const tables = readTables(htmlGrids(page.document, labels));
-    // A home page's deadlines have a `Desde` and a `Hasta` too.
-    return tables.filter(table => visit.role !== 'menu' || table.isCertain);
+    const grids = htmlGrids(page.document, labels);
+    if (visit.role !== 'menu') return readTables(grids);
+    // A home page has its own dated tables: deadlines, news, the latest post.
+    try {
+      return readTables(grids).filter(table => table.isCertain);
+    } catch (error) {
+      if (error instanceof UnknownHeadings && recordLinks(page).length > 0)
+        return [];
+      throw error;
+    }
   }
 
   /** Adds a page's tables to its listing, and queues the listing's next pages. */
@@ -136,6 +143,15 @@ export class Crawl {
       throw notUnderstood('the next page is on another origin');
     const label = vocabulary.types[tables.at(-1)!.type][0]!;
     this.plan(links.map(({ url }) => ({ ...visit, url, label, role: 'next' })));
+  }
+
+  /** Leaves out the menu that earlier pages showed, whose addresses may carry fresh tokens. */
+  private unmet(links: Link[]): Link[] {
+    const keyOf = ({ label, url }: Link): string =>
+      `${label} ${url.pathname.split(';')[0]}`;
+    const unmet = links.filter(link => !this.metLinks.has(keyOf(link)));
+    for (const link of links) this.metLinks.add(keyOf(link));
+    return unmet;
   }
 
   /** Queues the visits not planned before, and counts them. */

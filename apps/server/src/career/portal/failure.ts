@@ -12,3 +12,6 @@ export class SyncFailure extends Error {
 
 export const notUnderstood = (reason: string): SyncFailure =>
   new SyncFailure('PORTAL_CHANGED', reason);
+
+export const tookTooLong = (): SyncFailure =>
+  new SyncFailure('TIMEOUT', 'the run expired');

@@ -1,12 +1,14 @@
+import { aborted } from 'node:util';
 import type { SyncStage } from '@trayecto/domain/career/sync';
 import { ReaderBusy, type FileReader } from '../formats/fileReader';
 import { distinctRecords } from '../reading/distinct';
-import { Unreadable, type ReadRecord } from '../reading/grid';
+import { Unreadable, type ReadRecord, type Table } from '../reading/grid';
 import { Browser } from './browser';
 import { Crawl } from './crawl';
-import { notUnderstood, SyncFailure } from './failure';
-import { fillIn, type Credentials } from './loginForm';
-import { checkSignedIn, findLogin } from './signIn';
+import { notUnderstood, tookTooLong } from './failure';
+import { fillIn, type Credentials } from './fillIn';
+import { findLogin } from './findLogin';
+import { checkSignedIn } from './signIn';
 
 export interface PortalVisit {
   url: string;
@@ -27,6 +29,12 @@ export async function fetchCareer(
     [url, ...origins].map(address => new URL(address).origin),
     signal
   );
+  // The reader has its own time limit, which may fall after the run's.
+  const readPdf = (bytes: Buffer, label: string): Promise<Table[]> =>
+    Promise.race([
+      files.read(bytes, [label]),
+      aborted(signal, browser).then(() => Promise.reject(tookTooLong())),
+    ]);
   try {
     const { page, login } = await findLogin(browser, start);
     const { action, submission } = fillIn(page, login, credentials);
@@ -34,12 +42,11 @@ export async function fetchCareer(
     const home = await browser.open(action, submission);
     checkSignedIn(page, home);
     await onStage('reading');
-    return distinctRecords(await new Crawl(browser, files).from(home));
+    return distinctRecords(await new Crawl(browser, readPdf).from(home));
   } catch (error) {
     if (error instanceof Unreadable)
       throw notUnderstood('a table cannot be read');
-    if (error instanceof ReaderBusy)
-      throw new SyncFailure('TIMEOUT', 'the PDF reader is busy');
+    if (error instanceof ReaderBusy) throw tookTooLong();
     throw error;
   }
 }

@@ -38,9 +38,12 @@ export interface Table {
 /** Its message, in Spanish, names the place and the cause. */
 export class Unreadable extends Error {
   static at(row: Row, cause: string): Unreadable {
-    return new Unreadable(`${row.place}: ${cause}.`);
+    return new this(`${row.place}: ${cause}.`);
   }
 }
 
 /** The input is past a stated limit. */
 export class TooLarge extends Unreadable {}
+
+/** Something like a record stands under no heading that is known. */
+export class UnknownHeadings extends Unreadable {}

@@ -1,5 +1,5 @@
 import { hasDates, headerAt } from './findHeader';
-import { Unreadable, type Row, type Table } from './grid';
+import { UnknownHeadings, Unreadable, type Row, type Table } from './grid';
 import { titleSubject, type Subject } from './labels';
 import { holdsRecords, sameLayout, type Layout } from './layout';
 import { readRecord } from './readRecord';
@@ -91,7 +91,7 @@ export class GridReader {
       // Records under headings that were not understood must not pass unseen.
       const subject = since.title ?? this.label;
       if (subject !== 'other' && looksLikeRecord(cells, !!subject))
-        throw Unreadable.at(row, UNKNOWN_HEADINGS);
+        throw UnknownHeadings.at(row, UNKNOWN_HEADINGS);
       return;
     }
     const school = this.schoolIn(cells);

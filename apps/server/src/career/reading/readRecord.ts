@@ -91,10 +91,15 @@ function unlabelledType(cells: string[], { columns }: Layout): RecordType {
 export function readRecord(row: Row, context: RowContext): ReadRecord {
   const { layout } = context;
   const cells = row.cells.map(tidy);
+  // Trayecto's own export holds what a teacher typed, which must come back as it was.
+  const isOwnExport = !!layout.columns.leftOut;
   const text = (field: Field): string =>
     layout.columns[field]
-      ?.map(column => cells[column] ?? '')
-      .find(cell => !/^\p{Pd}*$/u.test(cell)) ?? '';
+      ?.map(
+        column =>
+          (isOwnExport ? row.cells[column]?.trim() : cells[column]) ?? ''
+      )
+      .find(cell => isOwnExport || !/^\p{Pd}*$/u.test(cell)) ?? '';
 
   const type =
     typeNamed(text('recordType')) ??

@@ -5,7 +5,7 @@ import {
   type SyncResult,
 } from '@trayecto/domain/career/sync';
 import type { Context } from '../../platform/context';
-import { notUnderstood, SyncFailure } from '../portal/failure';
+import { notUnderstood, tookTooLong } from '../portal/failure';
 import type { ReadRecord } from '../reading/grid';
 import { loadHistory, saveRows, withHistoryLock } from '../records/store';
 import type { RunRow } from '../tables';
@@ -68,7 +68,7 @@ export function commitRun(
         missing: count('missing'),
         changes: listed(changes),
       }));
-    if (!isEnded) throw new SyncFailure('TIMEOUT', 'the run expired');
+    if (!isEnded) throw tookTooLong();
     return result;
   });
 }

@@ -9,7 +9,7 @@ import { ApiError } from '../../platform/errors';
 import { enforceLimit } from '../../platform/limits';
 import type { FileReader } from '../formats/fileReader';
 import { SYNCS } from '../limits';
-import { SyncFailure } from '../portal/failure';
+import { SyncFailure, tookTooLong } from '../portal/failure';
 import { fetchCareer } from '../portal/fetchCareer';
 import { syncRuns } from '../tables';
 import { commitRun } from './commit';
@@ -46,8 +46,7 @@ export async function runSync(
     );
   }, LEASE_MS / 4);
   const onStage = async (stage: SyncStage): Promise<void> => {
-    if (!(await updateRun(ctx, run.id, { stage })))
-      throw new SyncFailure('TIMEOUT', 'the run expired');
+    if (!(await updateRun(ctx, run.id, { stage }))) throw tookTooLong();
   };
 
   try {

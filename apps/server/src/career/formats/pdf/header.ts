@@ -54,9 +54,15 @@ function stack(lines: Line[]): PdfHeader['columns'] {
 
 /** A `Periodo` centred between `Desde` and `Hasta` is over no column of its own. */
 function withoutGroups(columns: PdfHeader['columns']): PdfHeader['columns'] {
-  const fieldAt = (at: number): string | undefined => readHeading(columns[at]?.text ?? '')?.field;
+  const fieldAt = (at: number): string | undefined =>
+    readHeading(columns[at]?.text ?? '')?.field;
   return columns.filter(
-    (_, at) => !(/^(range|date)$/.test(fieldAt(at) ?? '') && fieldAt(at - 1) === 'start' && fieldAt(at + 1) === 'end')
+    (_, at) =>
+      !(
+        /^(range|date)$/.test(fieldAt(at) ?? '') &&
+        fieldAt(at - 1) === 'start' &&
+        fieldAt(at + 1) === 'end'
+      )
   );
 }
 

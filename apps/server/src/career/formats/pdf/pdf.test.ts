@@ -9,6 +9,8 @@ import {
 import { HEADER } from '../../testing/fakePortal';
 import { drawPdf, tablesPdf } from '../../testing/pdf';
 
+const CREST =
+  'data:image/png;base64,iVBORw0KGgoAAAANSUhEUgAAAAIAAAACCAAAAABX3VL4AAAAC0lEQVR4nGNgAAEAAAYAAf6MZ8gAAAAASUVORK5CYII=';
 const widths = [200, 90, 90];
 const row = (year: number) => ['IES Sur', `01/09/${year}`, `30/09/${year}`];
 const line = (type: string, year: number) =>
@@ -17,26 +19,29 @@ const line = (type: string, year: number) =>
 test('generated reports read back whatever their widths, alignment and page breaks', () =>
   fc.assert(
     fc.asyncProperty(
-      fc.record({
-        widths: fc
-          .tuple(
-            ...[
-              [110, 260],
-              [70, 130],
-              [110, 200],
-              [66, 125],
-              [66, 110],
-            ].map(([min, max]) => fc.integer({ min, max }))
-          )
-          .filter(all => all.reduce((a, b) => a + b) < 800),
-        size: fc.constantFrom(7, 8, 9, 10),
-        padding: fc.constantFrom(0, 1, 2, 4, 7),
-        align: fc.constantFrom('left', 'center', 'right'),
-        headerAlign: fc.constantFrom(undefined, 'center'),
-        valign: fc.constantFrom(0, 0.5, 1),
-        repeatsHeader: fc.boolean(),
-        hasMargins: fc.boolean(),
-      }),
+      fc
+        .record({
+          widths: fc
+            .tuple(
+              ...[
+                [110, 260],
+                [70, 130],
+                [110, 200],
+                [66, 125],
+                [66, 110],
+              ].map(([min, max]) => fc.integer({ min, max }))
+            )
+            .filter(all => all.reduce((a, b) => a + b) < 800),
+          size: fc.constantFrom(7, 8, 9, 10),
+          padding: fc.constantFrom(0, 1, 2, 4, 7),
+          align: fc.constantFrom('left', 'center', 'right'),
+          headerAlign: fc.constantFrom(undefined, 'center'),
+          valign: fc.constantFrom(0, 0.5, 1),
+          repeatsHeader: fc.boolean(),
+          hasMargins: fc.boolean(),
+        })
+        // With no space between rows, only top-aligned cells can be told apart.
+        .filter(({ padding, valign }) => padding > 0 || valign === 0),
       fc.shuffledSubarray([0, 1, 2, 3, 4], { minLength: 5 }),
       fc.integer({ min: 1, max: 45 }),
       async (style, order, count) => {
@@ -88,13 +93,19 @@ test('each table keeps its type across pages, under a running title that names a
   ]);
 });
 
+const PAGE_BREAK = '\f';
+/** A crest, and lines at one pitch whose cells are parted by bars. */
 const printed = (lines: string[], options = {}) =>
   drawPdf(doc => {
-    for (const [index, text] of lines.entries())
-      for (const [at, cell] of text.split('|').entries())
-        doc
-          .fontSize(9)
-          .text(cell, 40 + at * 130, 60 + index * 14, { lineBreak: false });
+    doc.image(CREST, 400, 10);
+    let y = 60;
+    for (const text of lines) {
+      if (text === PAGE_BREAK) doc.addPage();
+      else
+        for (const [at, cell] of text.split('|').entries())
+          doc.fontSize(9).text(cell, 40 + at * 130, y, { lineBreak: false });
+      y = text === PAGE_BREAK ? 60 : y + 14;
+    }
   }, options);
 
 test('lines at one pitch, with wrapped schools and dates', async () => {
@@ -107,6 +118,43 @@ test('lines at one pitch, with wrapped schools and dates', async () => {
   ]);
   expect(await linesIn(pdf)).toEqual(
     [2020, 2021, 2022].map(year => line('service_period', year))
+  );
+});
+
+test('cells set closer than two words are kept apart, under a group heading', async () => {
+  const pdf = drawPdf(doc => {
+    const write = (text: string, x: number, y: number) =>
+      doc.fontSize(10).text(text, x, y, { lineBreak: false });
+    write('Periodo', 152, 40);
+    for (const [y, cells] of [
+      [54, ['Centro', 'Localidad', 'Desde', 'Hasta']],
+      [68, ['IES Sur', 'Los Palacios', '01/09/2020', '30/09/2020']],
+    ] as const)
+      for (const [at, x] of [40, 77, 135, 188].entries())
+        write(cells[at], at === 2 && y === 54 ? 123 : x, y);
+  });
+  expect(await recordsIn(pdf)).toMatchObject([
+    {
+      schoolName: 'IES Sur',
+      locality: 'Los Palacios',
+      startDate: '2020-09-01',
+      endDate: '2020-09-30',
+    },
+  ]);
+});
+
+test('a row cut by a page break is put together again', async () => {
+  const pdf = printed([
+    'Centro|Desde|Hasta',
+    'IES|01/09/2020|30/09/2020',
+    PAGE_BREAK,
+    'Centro|Desde|Hasta',
+    'Sur',
+    '',
+    'IES Sur|01/09/2021|30/09/2021',
+  ]);
+  expect(await linesIn(pdf)).toEqual(
+    [2020, 2021].map(year => line('service_period', year))
   );
 });
 
@@ -144,7 +192,7 @@ test.each([
 test.each([
   [
     'a scan',
-    () => drawPdf(doc => doc.rect(10, 10, 400, 600).fill()),
+    () => drawPdf(doc => doc.image(CREST, 0, 0, { width: 500 })),
     /escaneo/,
   ],
   [

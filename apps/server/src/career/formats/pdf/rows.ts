@@ -34,7 +34,8 @@ function findAnchors(lines: PlacedLine[], layout: Layout): number[] {
   const [first, second] = dateColumns(layout) as [number, number?];
   const begins = (line: PlacedLine | undefined, column = first): boolean => {
     const cell = line?.cells[column] ?? '';
-    if (line?.isProse && line.pieces[0]!.order === line.pieces.at(-1)!.order) return false;
+    if (line?.isProse && line.pieces[0]!.order === line.pieces.at(-1)!.order)
+      return false;
     return layout.splitDates.includes(column)
       ? /^\d\d?$/.test(cell)
       : DATE_START.test(cell);
@@ -70,7 +71,10 @@ function wrapLimit(lines: PlacedLine[], size: number, cuts: number[]): number {
       leading = Math.min(leading, y - (lastY[column] ?? -Infinity));
       lastY[column] = y;
     }
-  return Math.min(MAX_LEADING * size, leading < rowGap - SLACK ? rowGap - SLACK : rowGap + SLACK);
+  return Math.min(
+    MAX_LEADING * size,
+    leading < rowGap - SLACK ? rowGap - SLACK : rowGap + SLACK
+  );
 }
 
 /**
@@ -79,14 +83,21 @@ function wrapLimit(lines: PlacedLine[], size: number, cuts: number[]): number {
  * and between equal gaps cells are taken to hang from the top.
  */
 function boundary(lines: PlacedLine[], upper: number, lower: number): number {
-  const between = lines.slice(upper, Math.min(lower, upper + MAX_LINES_BETWEEN) + 1);
+  const between = lines.slice(
+    upper,
+    Math.min(lower, upper + MAX_LINES_BETWEEN) + 1
+  );
   const orders = between.map(line => line.pieces.map(piece => piece.order));
   const cuts = between.slice(1).map((line, at) => ({
     index: upper + at + 1,
     gap: line.y - between[at]!.y,
-    isClean: Math.max(...orders.slice(0, at + 1).flat()) < Math.min(...orders.slice(at + 1).flat()),
+    isClean:
+      Math.max(...orders.slice(0, at + 1).flat()) <
+      Math.min(...orders.slice(at + 1).flat()),
   }));
-  const likely = cuts.some(cut => cut.isClean) ? cuts.filter(cut => cut.isClean) : cuts;
+  const likely = cuts.some(cut => cut.isClean)
+    ? cuts.filter(cut => cut.isClean)
+    : cuts;
   const widest = Math.max(...likely.map(cut => cut.gap));
   return likely.findLast(cut => cut.gap > widest - SLACK)!.index;
 }
@@ -94,7 +105,9 @@ function boundary(lines: PlacedLine[], upper: number, lower: number): number {
 /** Gathers the wrapped lines of each record around the line of its dates. */
 export function groupLines(lines: PlacedLine[], layout: Layout): Block[] {
   const anchors = findAnchors(lines, layout);
-  const cuts = anchors.slice(1).map((lower, at) => boundary(lines, anchors[at]!, lower));
+  const cuts = anchors
+    .slice(1)
+    .map((lower, at) => boundary(lines, anchors[at]!, lower));
   const limit = wrapLimit(lines, lines[anchors[0] ?? 0]?.size ?? 0, cuts);
   const blocks: Block[] = [];
   let next = 0;
