@@ -37,6 +37,14 @@ CREATE TABLE "sessions" (
 	"last_used_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "holiday_edits" (
+	"municipality" text NOT NULL,
+	"date" date NOT NULL,
+	"province" text NOT NULL,
+	"name" text,
+	CONSTRAINT "holiday_edits_municipality_date_pk" PRIMARY KEY("municipality","date")
+);
+--> statement-breakpoint
 CREATE TABLE "service_records" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"uid" uuid NOT NULL,
@@ -104,6 +112,7 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_uid_accounts_uid_fk" F
 CREATE INDEX "accounts_editors" ON "accounts" USING btree ("uid") WHERE "accounts"."is_editor";--> statement-breakpoint
 CREATE INDEX "profiles_by_province" ON "profiles" USING btree ("province");--> statement-breakpoint
 CREATE INDEX "sessions_by_teacher" ON "sessions" USING btree ("uid");--> statement-breakpoint
+CREATE INDEX "holiday_edits_by_province" ON "holiday_edits" USING btree ("province","date");--> statement-breakpoint
 CREATE INDEX "service_records_by_start" ON "service_records" USING btree ("uid","start_date","id");--> statement-breakpoint
 CREATE INDEX "sync_runs_by_start" ON "sync_runs" USING btree ("uid","started_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "sync_runs_one_at_a_time" ON "sync_runs" USING btree ("uid") WHERE "sync_runs"."status" = 'running';--> statement-breakpoint

@@ -1,6 +1,7 @@
 import { accountsArea } from './accounts/area';
 import type { SampleTeachers } from './accounts/authRoutes';
 import { guardRoutes } from './accounts/guard';
+import { calendarArea } from './calendar/area';
 import { careerArea } from './career/area';
 import { legalArea } from './legal/area';
 import { notificationsArea } from './notifications/area';
@@ -25,6 +26,7 @@ const AREAS: Area[] = [
   legalArea,
   placesArea,
   careerArea,
+  calendarArea,
   notificationsArea,
 ];
 
