@@ -19,7 +19,7 @@ async function precompress(file: string): Promise<void> {
 export const webTarget: Target = {
   name: 'web',
   inputs: [APP],
-  environment: /^EXPO_PUBLIC_/,
+  environment: /^(EXPO_PUBLIC_|API_URL$)/,
   async build(outDir) {
     const expo = createRequire(resolve(APP, 'package.json')).resolve(
       'expo/bin/cli'

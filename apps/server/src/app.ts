@@ -21,7 +21,7 @@ import { WEB_DIR } from './platform/paths';
 import { platformArea } from './platform/platformArea';
 
 // prettier-ignore
-const AREAS: Area[] = [
+export const AREAS: Area[] = [
   platformArea,
   legalArea,
   placesArea,
@@ -44,10 +44,7 @@ export async function buildApp(
 ): Promise<App> {
   const others = [...AREAS, ...extraAreas];
   const areas = [accountsArea(others, sampleTeachers), ...others];
-  await ctx.jobs.register(
-    ctx,
-    areas.flatMap(area => area.jobs ?? [])
-  );
+  await ctx.jobs.register(ctx, areas);
 
   const app = createHttp(ctx);
   app.decorate('routeTable', []);

@@ -2,7 +2,11 @@
 import { existsSync } from 'node:fs';
 import { program } from 'commander';
 import { checkPageCommand } from './cli/checkPage';
+import { deleteAccountCommand } from './cli/deleteAccount';
 import { grantEditorCommand } from './cli/grantEditor';
+import { reinstateCommand } from './cli/reinstate';
+import { resetPasswordCommand } from './cli/resetPassword';
+import { serveCommand } from './cli/serve';
 import { startCommand } from './cli/start';
 import { OperatorError } from './platform/errors';
 import { maskError } from './platform/log';
@@ -15,6 +19,10 @@ program
     'Independent companion for public-school teachers.\nSettings come from the environment and from ./.env (see .env.example).'
   )
   .addCommand(startCommand)
+  .addCommand(serveCommand)
+  .addCommand(resetPasswordCommand)
+  .addCommand(reinstateCommand)
+  .addCommand(deleteAccountCommand)
   .addCommand(checkPageCommand)
   .addCommand(grantEditorCommand);
 

@@ -1,13 +1,30 @@
 import type { AddressInfo } from 'node:net';
+import { buildApp, type Extras } from './app';
 import type { App } from './platform/area';
-import type { Context } from './platform/context';
+import {
+  openContext,
+  type Context,
+  type ContextParts,
+} from './platform/context';
 import { OperatorError } from './platform/errors';
+import { hangUpWhenDone } from './platform/http/hangUp';
+import type { Settings } from './platform/settings';
 
 /** A built app, with all that must be closed after it. */
 export interface Server {
   app: App;
   ctx: Context;
   close(): Promise<void>;
+}
+
+export async function openServer(
+  settings: Settings,
+  parts?: ContextParts,
+  extras?: Extras
+): Promise<Server> {
+  const ctx = await openContext(settings, parts);
+  const app = await buildApp(ctx, extras);
+  return { app, ctx, close: () => app.close().then(ctx.close) };
 }
 
 function stopSignal(): Promise<void> {
@@ -31,12 +48,18 @@ export async function runServer(
   server: Server,
   announce: (origin: string) => void
 ): Promise<void> {
+  // pg-boss leaves some queries unawaited, and an outage must not become a crash.
+  process.on('unhandledRejection', err =>
+    server.ctx.log.error({ err }, 'unhandled rejection')
+  );
+  const hangUp = hangUpWhenDone(server.app.server);
   try {
     const stopped = stopSignal();
     await server.ctx.jobs.work();
     announce(await listen(server));
     await stopped;
   } finally {
+    hangUp();
     await server.close();
   }
 }

@@ -60,6 +60,13 @@ export async function findAccountByEmail(
   return account;
 }
 
+export async function hasAccounts(
+  db: Db,
+  { isSample }: Pick<AccountRow, 'isSample'>
+): Promise<boolean> {
+  return (await db.$count(accounts, eq(accounts.isSample, isSample))) > 0;
+}
+
 export async function updateAccount(
   db: Db,
   uid: string,

@@ -1,6 +1,8 @@
 import type { Area } from '../platform/area';
 import { accountRoutes } from './accountRoutes';
 import { authRoutes, type SampleTeachers } from './authRoutes';
+import { mailResetLink } from './passwordReset';
+import { passwordResetRoutes } from './passwordResetRoutes';
 import { profileRoutes } from './profileRoutes';
 import { pruneSessions } from './sessions';
 
@@ -14,7 +16,8 @@ export function accountsArea(
       authRoutes(app, ctx, sampleTeachers);
       accountRoutes(app, ctx, others);
       profileRoutes(app, ctx);
+      if (ctx.settings.SMTP_URL) passwordResetRoutes(app, ctx);
     },
-    jobs: [pruneSessions],
+    jobs: [pruneSessions, mailResetLink],
   };
 }

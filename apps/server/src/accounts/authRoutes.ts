@@ -31,7 +31,7 @@ export function authRoutes(
     { config, schema: { response: { 200: authOptionsSchema } } },
     () => ({
       localMode: settings.mode === 'local',
-      passwordReset: false,
+      passwordReset: !!settings.SMTP_URL,
       googleClientIds: {
         web: settings.GOOGLE_WEB_CLIENT_ID ?? null,
         ios: settings.GOOGLE_IOS_CLIENT_ID ?? null,

@@ -9,7 +9,7 @@ import { eq } from 'drizzle-orm';
 import { createRemoteJWKSet, errors, jwtVerify } from 'jose';
 import type { Context } from '../platform/context';
 import { ApiError } from '../platform/errors';
-import { googleClientIds } from '../platform/settings';
+import { googleClientIds } from '../platform/settingRules';
 import {
   createAccount,
   emailTaken,

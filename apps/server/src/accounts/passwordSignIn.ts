@@ -20,7 +20,7 @@ import {
 import { PASSWORD_CHANGES, PASSWORD_GUESSES } from './limits';
 import { hashPassword, passwordMatches } from './passwords';
 import { badLogin, openSession, revokeSessions } from './sessions';
-import { accounts } from './tables';
+import { accounts, passwordResets } from './tables';
 
 export async function signUp(
   ctx: Context,
@@ -50,7 +50,7 @@ export async function logIn(
   return openSession(ctx, account);
 }
 
-/** Whoever knew the old password is signed out, but for the session kept. */
+/** Ends every other way in: reset links, and all sessions but the one kept. */
 export async function setPassword(
   db: Db,
   uid: string,
@@ -61,6 +61,7 @@ export async function setPassword(
   await db.transaction(async tx => {
     await updateAccount(tx, uid, { passwordHash });
     await revokeSessions(tx, uid, keptSessionHash);
+    await tx.delete(passwordResets).where(eq(passwordResets.uid, uid));
   });
 }
 

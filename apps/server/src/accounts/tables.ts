@@ -44,6 +44,13 @@ export const sessions = pgTable(
   table => [index('sessions_by_teacher').on(table.uid)]
 );
 
+/** A teacher's latest link for a forgotten password. */
+export const passwordResets = pgTable('password_resets', {
+  uid: owner().primaryKey(),
+  tokenHash: text().notNull().unique('password_resets_token_unique'),
+  expiresAt: instant().notNull(),
+});
+
 export const profiles = pgTable(
   'profiles',
   {

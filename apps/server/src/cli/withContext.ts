@@ -1,3 +1,4 @@
+import { AREAS } from '../app';
 import { openContext, type Context } from '../platform/context';
 import { readSettings } from '../platform/settings';
 
@@ -7,6 +8,7 @@ export async function withContext(
 ): Promise<void> {
   const ctx = await openContext(readSettings(process.env, 'local'));
   try {
+    await ctx.jobs.register(ctx, AREAS);
     await task(ctx);
   } finally {
     await ctx.close();

@@ -4,6 +4,7 @@ import type { Settings } from '../platform/settings';
 import type { Server } from '../server';
 import { PRACTICE_ACCOUNTS } from './portal/accounts';
 import { startPracticePortal } from './portal/practicePortal';
+import { refuseRealDatabase } from './realDatabase';
 import { sampleSignInArea } from './sampleSignIn';
 import { seedSamples } from './samples/seed';
 import { listedTeachers } from './samples/teachers';
@@ -13,8 +14,9 @@ export async function openLocalServer(
   settings: Settings,
   parts?: ContextParts
 ): Promise<Server> {
-  const hasSamples = settings.SAMPLE_DATA === 'on';
+  const hasSamples = settings.SAMPLE_DATA !== 'off';
   const ctx = await openContext(settings, parts);
+  if (hasSamples) await refuseRealDatabase(ctx);
   const portal = settings.PORTAL_URL
     ? null
     : await startPracticePortal(ctx.clock);

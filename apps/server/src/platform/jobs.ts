@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import PgBoss from 'pg-boss';
+import type { Area } from './area';
 import type { Context } from './context';
 import type { Database, Db } from './database/types';
 import { maskError, type Log } from './log';
@@ -21,7 +22,7 @@ export interface Job<Data extends object | void = void> {
 }
 
 export interface Jobs {
-  register(ctx: Context, jobs: Job<never>[]): Promise<void>;
+  register(ctx: Context, areas: Area[]): Promise<void>;
   /** Given a transaction, the job exists only if that commits. Send ids, not texts. */
   send<Data extends object>(db: Db, job: Job<Data>, data: Data): Promise<void>;
   /** Drops the jobs, waiting or failed, whose data holds this text. */
@@ -84,9 +85,9 @@ export async function openJobs(database: Database, log: Log): Promise<Jobs> {
   }
 
   return {
-    register: (ctx, jobs) =>
+    register: (ctx, areas) =>
       database.exclusively(async () => {
-        for (const job of jobs) {
+        for (const job of areas.flatMap(area => area.jobs ?? [])) {
           await boss.createQueue(job.name);
           registered.push({ job, ctx });
         }

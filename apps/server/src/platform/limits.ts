@@ -38,14 +38,14 @@ const countUse = prepared(db => {
 });
 
 /**
- * Counts one use, and answers 429 past the limit. Counts are in the database,
- * so they hold across processes, and a rolled-back use is not counted.
+ * Counts one use, and gives the seconds to wait if it is past the limit. Counts
+ * are in the database: they hold across processes, and roll back with a transaction.
  */
-export async function enforceLimit(
+export async function countAgainst(
   { db, clock, settings }: Context,
   limit: Limit,
   key: string
-): Promise<void> {
+): Promise<number | null> {
   const now = clock.now();
   const { count, resetsAt } = found(
     await countUse(db).execute({
@@ -54,8 +54,18 @@ export async function enforceLimit(
       resetsAt: clock.fromNow(limit.minutes * MINUTE_MS),
     })
   );
-  if (count > Math.ceil(limit.max * settings.RATE_LIMIT_FACTOR))
-    throw new RateLimitError(Math.ceil((+resetsAt - +now) / 1000));
+  const isPast = count > Math.ceil(limit.max * settings.RATE_LIMIT_FACTOR);
+  return isPast ? Math.ceil((+resetsAt - +now) / 1000) : null;
+}
+
+/** Counts one use, and answers 429 past the limit. */
+export async function enforceLimit(
+  ctx: Context,
+  limit: Limit,
+  key: string
+): Promise<void> {
+  const wait = await countAgainst(ctx, limit, key);
+  if (wait !== null) throw new RateLimitError(wait);
 }
 
 export async function resetLimit(

@@ -5,16 +5,15 @@ import { createAccount } from '../accounts/accounts';
 import { hashPassword } from '../accounts/passwords';
 import { saveProfile } from '../accounts/profiles';
 import { openSession } from '../accounts/sessions';
-import { buildApp, type Extras } from '../app';
+import type { Extras } from '../app';
 import { openLocalServer } from '../local/localServer';
-import { openContext, type ContextParts } from '../platform/context';
 import { createLog } from '../platform/log';
 import {
   readSettings,
   type Environment,
   type Mode,
-  type Settings,
 } from '../platform/settings';
+import { openServer } from '../server';
 import { clientOf } from './client';
 import { testClock } from './testClock';
 import { memoryDatabase, POSTGRES_URL, scratchPostgres } from './testDatabase';
@@ -35,16 +34,6 @@ interface Options extends Extras {
   mode?: Mode;
   /** As `trayecto start` builds it: with the samples and the practice portal. */
   local?: boolean;
-}
-
-async function openPlainServer(
-  settings: Settings,
-  parts: ContextParts,
-  extras: Extras
-) {
-  const ctx = await openContext(settings, parts);
-  const app = await buildApp(ctx, extras);
-  return { app, ctx, close: () => app.close().then(ctx.close) };
 }
 
 /**
@@ -69,7 +58,7 @@ export async function testServer(options: Options = {}) {
   const database = postgres ? undefined : await memoryDatabase();
   const { app, ctx, close } = await (local
     ? openLocalServer(settings, { clock, log, database })
-    : openPlainServer(settings, { clock, log, database }, extras));
+    : openServer(settings, { clock, log, database }, extras));
   afterAll(async () => {
     await close();
     await postgres?.drop();

@@ -1,6 +1,7 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
+import { OperatorError } from '../errors';
 import type { Log } from '../log';
 import { MIGRATIONS_DIR } from '../paths';
 import { isDeadlock } from './failures';
@@ -11,7 +12,7 @@ const CONNECT_TIMEOUT_MS = 5000;
 const TRANSACTION_ATTEMPTS = 3;
 const SCHEMA_LOCK = "hashtext('trayecto schema')";
 
-export function openPostgres(url: string, log: Log): Database {
+export async function openPostgres(url: string, log: Log): Promise<Database> {
   const pool = new pg.Pool({
     connectionString: url,
     application_name: 'trayecto',
@@ -24,6 +25,11 @@ export function openPostgres(url: string, log: Log): Database {
   pool.on('connect', client =>
     client.on('error', err => log.warn({ err }, 'database connection lost'))
   );
+
+  await pool.query('select 1').catch((error: NodeJS.ErrnoException) => {
+    const cause = error.message || error.code;
+    throw new OperatorError(`Cannot connect to DATABASE_URL: ${cause}`);
+  });
 
   const root = drizzle(pool, { casing: 'snake_case' });
   const db: Db = root;

@@ -9,8 +9,9 @@ import type { App } from '../area';
 import type { Context } from '../context';
 import { invalid, notFound } from '../errors';
 import { sendError } from './errorHandler';
+import { requireHttps, trustedProxies } from './proxy';
 
-export const MAX_BODY_BYTES = 256 * 1024;
+const MAX_BODY_BYTES = 256 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
 
 const validate: FastifySchemaCompiler<z.ZodType> =
@@ -24,13 +25,14 @@ const validate: FastifySchemaCompiler<z.ZodType> =
   };
 
 /** Fastify with this API's conventions, and no routes yet. */
-export function createHttp({ log }: Context): App {
+export function createHttp({ log, settings }: Context): App {
   const app = Fastify({
     loggerInstance: log as FastifyBaseLogger,
     // Fastify's lines hold the URL, whose query may be a place or a search.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: trustedProxies(settings),
     return503OnClosing: false,
     frameworkErrors: (_error, request, reply) =>
       sendError(notFound(), request, reply),
@@ -48,6 +50,7 @@ export function createHttp({ log }: Context): App {
     sendError(notFound(), request, reply)
   );
   app.removeContentTypeParser('text/plain');
+  if (settings.mode === 'production') requireHttps(app);
 
   // Clients often name a content type on a POST or DELETE that has no body.
   app.addHook('onRequest', ({ headers }, _reply, done) => {

@@ -32,7 +32,9 @@ export async function addPageHeaders(
         upgradeInsecureRequests: mode === 'local' ? null : [],
       },
     },
-    strictTransportSecurity: mode === 'production',
+    strictTransportSecurity: mode === 'production' && {
+      includeSubDomains: false,
+    },
     // Google sign-in answers through its pop-up's opener.
     crossOriginOpenerPolicy: false,
     originAgentCluster: false,
