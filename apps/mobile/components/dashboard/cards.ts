@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { TeacherStatus } from '@trayecto/domain/accounts/profile';
+import { HolidaysCard } from '@/components/calendar/HolidaysCard';
 import { CurrentPostCard } from '@/components/career/CurrentPostCard';
 import { ServiceCard } from '@/components/career/ServiceCard';
 import { CallsCard } from './CallsCard';
@@ -16,6 +17,7 @@ type CardName =
 export const CARDS: Partial<Record<CardName, ComponentType>> = {
   calls: CallsCard,
   currentPost: CurrentPostCard,
+  holidays: HolidaysCard,
   service: ServiceCard,
 };
 

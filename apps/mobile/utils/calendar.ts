@@ -1,0 +1,35 @@
+import { t } from 'i18next';
+import { isDayOff } from '@trayecto/domain/calendar/daysOff';
+import type { Holiday } from '@trayecto/domain/calendar/holiday';
+import { dayOf, dayParts, type Day } from '@trayecto/domain/common/day';
+
+/** One day's holidays, as they concern a teacher. */
+export interface CalendarDay {
+  day: Day;
+  own: Holiday[];
+  elsewhere: Holiday[];
+}
+
+export function calendarDay(
+  holidays: Holiday[],
+  municipality: string | null,
+  day: Day
+): CalendarDay {
+  const onDay = holidays.filter(({ date }) => date === day);
+  return {
+    day,
+    own: onDay.filter(holiday => isDayOff(holiday, municipality)),
+    elsewhere: onDay.filter(holiday => !isDayOff(holiday, municipality)),
+  };
+}
+
+/** A month is known by its 15th, which is in it in every time zone. */
+export function monthOf(day: Day, monthsLater = 0): Day {
+  const [year, month] = dayParts(day);
+  const months = year * 12 + month - 1 + monthsLater;
+  return dayOf(Math.floor(months / 12), (months % 12) + 1, 15);
+}
+
+export function scopeText({ scope, locality }: Holiday): string {
+  return t(`calendar.scope.${scope}`, { town: locality ?? '' });
+}
