@@ -28,7 +28,9 @@ const config: ExpoConfig = {
   web: { output: 'single', lang: 'es', favicon: './assets/favicon.png' },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true, default: false } }],
+    'expo-background-task',
     'expo-font',
+    ['expo-notifications', { icon: './assets/mark.png', color: '#1976d2' }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-web-browser',
     '@react-native-community/datetimepicker',

@@ -1,2 +1,3 @@
 import './locales/i18n';
+import './services/push/backgroundTask';
 import 'expo-router/entry';

@@ -25,9 +25,15 @@ function refusal({ status, data }: AxiosResponse): ApiError {
   return new ApiError(status, body ?? { code: 'UNEXPECTED', message });
 }
 
+interface RequestOptions {
+  /** A 401 is only reported: the background task must not wipe the device. */
+  keepsSession?: boolean;
+}
+
 /** Calls the API as the signed-in teacher. Every failure is an `ApiError`. */
 export async function request<Answer>(
-  config: AxiosRequestConfig
+  config: AxiosRequestConfig,
+  { keepsSession }: RequestOptions = {}
 ): Promise<Answer> {
   const baseURL = serverAddress();
   if (!baseURL)
@@ -54,7 +60,7 @@ export async function request<Answer>(
       message: t('common.signedOut'),
     });
   if (!response) throw offline();
-  if (response.status === 401 && session) await endSession();
+  if (response.status === 401 && session && !keepsSession) await endSession();
   if (response.status >= 400) throw refusal(response);
   reportConnection(true);
   return response.data;

@@ -39,6 +39,9 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: jest.fn(async key => void keychain.delete(key)),
   };
 });
+jest.mock('expo-notifications', () => require('./phone').notifications);
+jest.mock('expo-task-manager', () => require('./phone').taskManager);
+jest.mock('expo-background-task', () => require('./phone').backgroundTask);
 // A plain copy, so that a test can give the app another configuration.
 jest.mock('expo-constants', () => {
   const actual = jest.requireActual('expo-constants');

@@ -6,6 +6,7 @@ import { useFonts } from 'expo-font';
 import { SplashScreen } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { watchConnection } from '@/services/connection';
+import { clearPushAtSignOut } from '@/services/push/signOut';
 import { restoreSession, useSession } from '@/services/session';
 import { font } from '@/theme/tokens';
 import { AccountCache } from './AccountCache';
@@ -25,6 +26,7 @@ export default function RootLayout(): ReactElement | null {
   const { isRestored, session } = useSession();
   const uid = session?.uid ?? null;
 
+  useEffect(() => clearPushAtSignOut(), []);
   useEffect(() => {
     void restoreSession();
     return watchConnection();

@@ -1,6 +1,14 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
+import { PushHost } from '@/components/push/PushHost';
+import { useScreensOffline } from '@/hooks/useScreensOffline';
 
 export default function SignedInLayout(): ReactElement {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  useScreensOffline();
+  return (
+    <>
+      <PushHost />
+      <Stack screenOptions={{ headerShown: false }} />
+    </>
+  );
 }

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccountExits } from '@/components/account/AccountExits';
 import { NotifySwitches } from '@/components/account/NotifySwitches';
+import { PushStatus } from '@/components/push/PushStatus';
 import { Column } from '@/components/ui/Layout';
 import { ListGroup, SectionTitle } from '@/components/ui/ListGroup';
 import { ListRow } from '@/components/ui/ListRow';
@@ -41,6 +42,7 @@ export default function SettingsScreen(): ReactElement {
         />
       </ListGroup>
       <NotifySwitches />
+      <PushStatus />
       <Column gap="sm">
         <SectionTitle>{t('account.appearance')}</SectionTitle>
         <Pills

@@ -1,0 +1,19 @@
+import { useEffect } from 'react';
+import { fetchRemainingScreens } from '@/services/screenFiles';
+import { useIsOnline } from './useIsOnline';
+
+/** Long enough for the first screen to have been drawn and filled. */
+const DELAY_MS = 1500;
+
+/** Makes every screen able to open offline, resuming if it is cut short. */
+export function useScreensOffline(): void {
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (!isOnline) return undefined;
+    const timer = setTimeout(
+      () => fetchRemainingScreens().catch(() => undefined),
+      DELAY_MS
+    );
+    return () => clearTimeout(timer);
+  }, [isOnline]);
+}

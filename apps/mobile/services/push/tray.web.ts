@@ -1,0 +1,1 @@
+export { pageTray as tray } from './pageTray';
