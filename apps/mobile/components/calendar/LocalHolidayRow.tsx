@@ -45,7 +45,6 @@ export function LocalHolidayRow({
               params: { id, province, year: dayParts(date)[0] },
             })
           }
-          needsNetwork
         />
       </Column>
       <IconButton

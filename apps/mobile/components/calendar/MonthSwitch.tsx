@@ -1,24 +1,29 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { Day } from '@trayecto/domain/common/day';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
-import { layout, Row } from '@/components/ui/Layout';
+import { layout } from '@/components/ui/Layout';
+import { useBringToTop } from '@/components/ui/Scroller';
 import { monthOf } from '@/utils/calendar';
 import { capitalise, formatDay } from '@/utils/format';
 
 interface MonthSwitchProps {
   month: Day;
+  /** Scrolls the month to the top, to bring what is under it into view. */
+  needsRoom: boolean;
   onChange: (month: Day) => void;
 }
 
 export function MonthSwitch({
   month,
+  needsRoom,
   onChange,
 }: MonthSwitchProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Row>
+    <View ref={useBringToTop(needsRoom)} style={layout.row}>
       <IconButton
         icon="chevron-left"
         label={t('calendar.previousMonth')}
@@ -38,6 +43,6 @@ export function MonthSwitch({
         label={t('calendar.nextMonth')}
         onPress={() => onChange(monthOf(month, 1))}
       />
-    </Row>
+    </View>
   );
 }

@@ -9,5 +9,5 @@ export const MARKS: Record<MarkName, { tone: Tone; icon: IconName }> = {
   national: { tone: 'danger', icon: 'flag' },
   regional: { tone: 'info', icon: 'star' },
   local: { tone: 'success', icon: 'map-marker' },
-  elsewhere: { tone: 'muted', icon: 'circle-small' },
+  elsewhere: { tone: 'muted', icon: 'circle-medium' },
 };

@@ -60,7 +60,11 @@ export default function CalendarScreen(): ReactElement {
           {t('calendar.notSchool')}
         </AppText>
       </Column>
-      <MonthSwitch month={month} onChange={showMonth} />
+      <MonthSwitch
+        month={month}
+        needsRoom={selected !== null}
+        onChange={showMonth}
+      />
       <QueryView query={query}>
         {({ items, hasOfficialTable }) => (
           <>
