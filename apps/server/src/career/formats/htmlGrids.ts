@@ -1,6 +1,8 @@
 import { selectOne } from 'css-select';
 import type { AnyNode, Document, Element } from 'domhandler';
+import { looksLikeDate } from '../reading/dates';
 import type { Grid } from '../reading/grid';
+import { readLayout } from '../reading/layout';
 import { valuesOf } from '../reading/rowKinds';
 import { isHidden, isInline, textOf, walk } from './dom';
 import { Outline } from './htmlOutline';
@@ -30,7 +32,7 @@ function headingLevel({ name }: Element): number | undefined {
  */
 export function htmlGrids(document: Document, pageLabels: string[]): Grid[] {
   const grids: Grid[] = [];
-  const open: { table: HtmlTable; title: string | undefined }[] = [];
+  const open: { table: HtmlTable; close(): void }[] = [];
   const outline = new Outline();
   const panels = panelNames(document);
   const isSection = (element: Element): boolean =>
@@ -47,20 +49,34 @@ export function htmlGrids(document: Document, pageLabels: string[]): Grid[] {
   }
 
   function openTable({ attribs }: Element): void {
-    const own = [attribs['aria-label'] ?? '', attribs.summary ?? ''];
-    const table = new HtmlTable([...own, ...outline.labels(), ...pageLabels]);
-    open.push({ table, title: outline.title });
-  }
-
-  function closeTable(): void {
-    const { table, title } = open.pop()!;
-    const rows = table.rows();
-    const values = valuesOf(rows.flatMap(row => row.cells));
-    if (values.length <= MAX_FORMATTING_CELLS)
-      current()?.write(values.join(' '));
-    if (values.length < 2) return;
-    outline.resumeAfterTable(title);
-    grids.push({ labels: table.labels, rows });
+    const table = new HtmlTable();
+    const [above, own, resume] = [
+      outline.labels(),
+      outline.ownLabels(),
+      outline.bookmark(),
+    ];
+    function close(): void {
+      const rows = table.rows();
+      const values = valuesOf(rows.flatMap(row => row.cells));
+      if (values.length <= MAX_FORMATTING_CELLS)
+        current()?.write(values.join(' '));
+      if (values.length < 2) return;
+      resume(
+        rows.length > 1 &&
+          rows.some(row => row.cells.some(looksLikeDate)) &&
+          rows.some(row => readLayout(row.cells))
+      );
+      const names = [
+        table.caption,
+        attribs['aria-label'] ?? '',
+        attribs.summary ?? '',
+      ];
+      grids.push({
+        labels: [...names, ...(table.caption ? above : own), ...pageLabels],
+        rows,
+      });
+    }
+    open.push({ table, close });
   }
 
   walk(document, {
@@ -77,13 +93,13 @@ export function htmlGrids(document: Document, pageLabels: string[]): Grid[] {
         current()?.write(text);
         if (!element.children.some(holdsBlocks)) return false;
       }
-      if (name === 'caption') {
-        current()?.labels.unshift(textOf(element));
+      if (name === 'caption' && current()) {
+        current()!.caption = textOf(element);
         return element.children.some(holdsBlocks);
       }
       if (isSection(element)) outline.openSection(panels.get(element));
       if (name === 'table') openTable(element);
-      else if (name === 'tr') current()?.openRow();
+      else if (name === 'tr') current()?.openRow(isHidden(element));
       else if (name === 'td' || name === 'th') current()?.openCell(element);
       else if (isControl(element)) current()?.noteControl();
       if (isMenu(element)) menuDepth++;
@@ -93,7 +109,7 @@ export function htmlGrids(document: Document, pageLabels: string[]): Grid[] {
       const { name } = element;
       breakAt(element);
       if (isMenu(element)) menuDepth--;
-      if (name === 'table') closeTable();
+      if (name === 'table') open.pop()!.close();
       else if (name === 'td' || name === 'th') current()?.closeCell();
       if (isSection(element)) outline.closeSection();
     },

@@ -5,8 +5,9 @@ import { tidy } from '../reading/words';
 export class Outline {
   private headings: string[] = [];
   /** Older pages title a table with a bold line or a layout cell. */
-  title: string | undefined;
-  private titleWasUsed = false;
+  private title: string | undefined;
+
+  private isSpent = false;
   private line = '';
   private readonly outside: { headings: string[]; title?: string }[] = [];
 
@@ -17,9 +18,15 @@ export class Outline {
     );
   }
 
+  /** For a table with no caption: what headed the one before does not head it. */
+  ownLabels(): string[] {
+    return this.isSpent ? [this.headings[1] ?? ''] : this.labels();
+  }
+
   addHeading(level: number, text: string): void {
     this.headings = this.headings.slice(0, level);
     this.headings[level] = text;
+    this.isSpent = false;
     // `Curso 2024/25` divides what a title began; any other heading ends it.
     if (!/\d{4}/.test(text)) this.title = undefined;
   }
@@ -27,7 +34,7 @@ export class Outline {
   /** Headings inside a section end with it. `name` heads it from outside. */
   openSection(name = ''): void {
     this.outside.push({ headings: this.headings, title: this.title });
-    if (titleSubject(name)) [this.title, this.titleWasUsed] = [name, false];
+    if (titleSubject(name)) this.setTitle(name);
   }
 
   closeSection(): void {
@@ -42,12 +49,20 @@ export class Outline {
     const line = this.line && tidy(this.line);
     this.line = '';
     if (!line || /^[\d\W]*$/.test(line)) return;
-    if (titleSubject(line)) [this.title, this.titleWasUsed] = [line, false];
-    else if (this.titleWasUsed && !/\d/.test(line)) this.title = undefined;
+    if (titleSubject(line)) this.setTitle(line);
+    else if (/^(curso|año)\b.*\d/i.test(line)) this.isSpent = false;
   }
 
-  /** After a table, whose own cells are no titles for the next. */
-  resumeAfterTable(title: string | undefined): void {
-    [this.title, this.titleWasUsed] = [title, true];
+  private setTitle(title: string): void {
+    [this.title, this.isSpent] = [title, false];
+  }
+
+  /** Returns a way back to now, for after a table, whose cells are no titles for the next. */
+  bookmark(): (wasDated: boolean) => void {
+    const { title, isSpent, headings } = this;
+    return wasDated => {
+      this.title = title;
+      this.isSpent = wasDated || (isSpent && headings === this.headings);
+    };
   }
 }

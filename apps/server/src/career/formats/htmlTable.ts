@@ -1,6 +1,7 @@
 import type { Element } from 'domhandler';
 import { countDates } from '../reading/dates';
 import type { Row } from '../reading/grid';
+import { saysNoRecords } from '../reading/rowKinds';
 import { tidy } from '../reading/words';
 
 const MAX_COLUMNS = 100;
@@ -19,10 +20,11 @@ export class HtmlTable {
   private readonly source: { cells: Cell[]; hasControls: boolean }[] = [];
   private cell: Cell | undefined;
 
-  constructor(readonly labels: string[]) {}
+  caption = '';
 
-  openRow(): void {
-    this.source.push({ cells: [], hasControls: false });
+  /** A hidden row is treated as a form's: without dates it is a script's template. */
+  openRow(isHidden = false): void {
+    this.source.push({ cells: [], hasControls: isHidden });
     this.cell = undefined;
   }
 
@@ -70,8 +72,9 @@ export class HtmlTable {
     if (!rows.some(row => row.hasControls)) return rows;
     // A search form has a `Desde` and a `Hasta` too, but no dates as text.
     const isDated = (row: Row): boolean => countDates(row.cells.join(' ')) > 0;
-    return rows.some(isDated)
-      ? rows.filter(row => !row.hasControls || isDated(row))
+    const kept = rows.filter(row => !row.hasControls || isDated(row));
+    return rows.some(isDated) || kept.some(row => row.cells.some(saysNoRecords))
+      ? kept
       : [];
   }
 }

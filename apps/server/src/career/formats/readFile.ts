@@ -37,8 +37,10 @@ async function gridsOf(bytes: Buffer): Promise<Grid[]> {
   if (isPdf(bytes))
     return [await (await import('./pdf/pdfGrid')).pdfGrid(bytes)];
   const text = decodeBuffer(bytes, sniffing(bytes));
-  if (!/^\s*</.test(text) || !/<table[\s>]/i.test(text))
-    return [delimitedGrid(text)];
+  const isPage = /^\s*<|<html[\s>]/i.test(text.slice(0, 200));
+  if (!isPage) return [delimitedGrid(text)];
+  if (text.split(/<tr[\s>]/i, MAX_GRID_ROWS + 1).length > MAX_GRID_ROWS)
+    throw new TooLarge(TOO_MANY_ROWS);
   const document = parseHtml(text);
   return htmlGrids(document, [pageTitle(document)]);
 }
@@ -66,7 +68,7 @@ export async function readFile(
   );
   if (tables.length === 0)
     throw new Unreadable(
-      'No se encuentra ninguna tabla de servicios. Debe tener una fila de encabezados con las fechas, como «Desde» y «Hasta».'
+      'No se encuentra ninguna tabla de servicios. Debe tener una fila de encabezados con las fechas, como «Desde» y «Hasta», y ser texto y no un escaneo.'
     );
   if (tables.flatMap(table => table.records).length > MAX_IMPORT_ROWS)
     throw new TooLarge(TOO_MANY_ROWS);

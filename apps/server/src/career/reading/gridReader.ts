@@ -1,6 +1,7 @@
+import { countDates } from './dates';
 import { hasDates, headerAt } from './findHeader';
 import { UnknownHeadings, Unreadable, type Row, type Table } from './grid';
-import { titleSubject, type Subject } from './labels';
+import { isRecordType, titleSubject, type Subject } from './labels';
 import { holdsRecords, sameLayout, type Layout } from './layout';
 import { readRecord } from './readRecord';
 import {
@@ -26,9 +27,10 @@ export class GridReader {
   private table: Table | undefined;
   private sectionSchool: string | undefined;
   /** What has come since the last record or header. */
-  private since: { title?: Subject; mayHaveEnded?: true; loneName?: Row } = {};
+  private since: { title?: Subject; mayHaveEnded?: true; doubtful?: Row } = {};
 
-  constructor(private readonly label: Subject | undefined) {}
+  /** `labels` are the subjects of the grid's labels, nearest first. */
+  constructor(private readonly labels: Subject[]) {}
 
   read(allRows: Row[]): void {
     const rows = allRows.filter(row => row.cells.some(cell => tidy(cell)));
@@ -48,12 +50,15 @@ export class GridReader {
 
   begin(layout: Layout): void {
     const isRepeated = this.layout && sameLayout(this.layout, layout);
-    const subject =
-      this.since.title ?? (isRepeated ? this.subject : this.label);
+    const subject = [
+      this.since.title,
+      ...(isRepeated ? [this.subject] : this.labels),
+    ].find(one => one && !(one === 'portal' && layout.columns.school));
     this.since = {};
     if (isRepeated && subject === this.subject) return;
     [this.layout, this.subject, this.table] = [layout, subject, undefined];
-    if (subject === 'other' || !holdsRecords(layout, subject)) return;
+    if ((subject && !isRecordType(subject)) || !holdsRecords(layout, subject))
+      return;
     this.table = {
       type: subject ?? 'service_period',
       isCertain: !!(subject || layout.columns.school),
@@ -81,7 +86,7 @@ export class GridReader {
       if (isName) return this.readRow(row, cells, false);
       this.sectionSchool = text;
     } else if (isName && !/\d/.test(text) && !isRemark(text))
-      this.since.loneName ??= row;
+      this.since.doubtful ??= row;
     if (!/\d/.test(text) || isTotal(text)) this.since.mayHaveEnded = true;
   }
 
@@ -89,8 +94,8 @@ export class GridReader {
     const { layout, since } = this;
     if (!layout) {
       // Records under headings that were not understood must not pass unseen.
-      const subject = since.title ?? this.label;
-      if (subject !== 'other' && looksLikeRecord(cells, !!subject))
+      const subject = since.title ?? this.labels[0];
+      if (subject !== 'other' && looksLikeRecord(cells, isRecordType(subject)))
         throw UnknownHeadings.at(row, UNKNOWN_HEADINGS);
       return;
     }
@@ -100,20 +105,23 @@ export class GridReader {
       return;
     }
     const isRecord =
-      isDated || looksLikeSchool(school) || looksLikeRecord(cells, true);
-    if (since.mayHaveEnded && !isRecord) return;
+      isDated || looksLikeSchool(school) || countDates(cells.join(' ')) > 1;
+    if (since.mayHaveEnded && !isRecord && this.table?.records.length !== 0) {
+      since.doubtful ??= row;
+      return;
+    }
     if (since.title) this.begin(layout);
-    if (!this.table || this.subject === 'other') return;
-    // After the last record a lone name is a signature; between two it lost its dates.
-    if (since.loneName && !since.title && this.table.records.length > 0)
-      throw Unreadable.at(since.loneName, 'falta la fecha de inicio');
+    const { table, subject } = this;
+    if (!table) return;
+    const context = {
+      layout,
+      type: isRecordType(subject) ? subject : undefined,
+      school: layout.columns.school ? undefined : this.sectionSchool,
+    };
+    // After the last record it would be a signature; between two it is a broken one.
+    if (since.doubtful && !since.title && table.records.length > 0)
+      readRecord(since.doubtful, context);
     this.since = {};
-    this.table.records.push(
-      readRecord(row, {
-        layout,
-        type: this.subject,
-        school: layout.columns.school ? undefined : this.sectionSchool,
-      })
-    );
+    table.records.push(readRecord(row, context));
   }
 }

@@ -1,3 +1,4 @@
+import { countDates } from './dates';
 import vocabulary from './vocabulary.json';
 import { Phrases, wordsOf } from './words';
 
@@ -33,10 +34,16 @@ const OPEN_ENDED: Field[] = [
 ];
 
 export function readHeading(text: string): Heading | undefined {
-  if (text.length > LONGEST_HEADING) return undefined;
+  if (
+    text.length > LONGEST_HEADING ||
+    countDates(text.replace(/\(.*?\)/g, '')) > 0
+  )
+    return undefined;
   const all = wordsOf(text.replace(/\(.*?\)/g, ''));
   const words = DATE_WORDS.removeFrom(all);
   const saysDate = words !== all;
+  if (/^del$/i.test(text))
+    return { field: 'start', rank: LOOSE, isExact: true };
   if (all === 'fecha') return { field: 'date', rank: 0, isExact: true };
   if (/^(desde hasta|inicio fin)$/.test(words))
     return { field: 'range', rank: 0, isExact: true };
@@ -44,15 +51,19 @@ export function readHeading(text: string): Heading | undefined {
   const candidates = FIELDS.filter(({ field }) =>
     isDateField(field) ? !NOT_DATE_WORDS.isIn(words) : !saysDate
   );
-  for (const { field, phrases } of candidates)
-    if (phrases.is(words))
-      return { field, rank: phrases.list.indexOf(words), isExact: true };
+  for (const { field, phrases } of candidates) {
+    if (!phrases.is(words)) continue;
+    // Beside a `Fecha de baja`, a bare `Cese` holds the reason.
+    const bonus = field === 'end' && saysDate ? LOOSE : 0;
+    return { field, rank: phrases.list.indexOf(words) - bonus, isExact: true };
+  }
 
   // The earliest word decides: `Fecha fin del nombramiento` is an end.
   const [loose] = candidates
     .filter(({ field, phrases }) =>
       isDateField(field)
-        ? phrases.starts(words) || (saysDate && phrases.isIn(words))
+        ? !words.startsWith('al ') &&
+          (phrases.starts(words) || (saysDate && phrases.isIn(words)))
         : (OPEN_ENDED.includes(field) && phrases.starts(words)) ||
           (field === 'id' &&
             /^(id|identificador) (?!centro|puesto)/.test(words))
@@ -61,7 +72,7 @@ export function readHeading(text: string): Heading | undefined {
   if (!loose) return undefined;
   const rank = loose.phrases.list.findIndex(phrase => words.includes(phrase));
   // `Fecha inicio real` still beats a plain `Fecha de adjudicación`.
-  const penalty = isDateField(loose.field) ? 0.5 : LOOSE;
+  const penalty = loose.field === 'start' ? 0.5 : LOOSE;
   return { field: loose.field, rank: rank + penalty, isExact: false };
 }
 

@@ -2,8 +2,12 @@ import type { RecordType } from '@trayecto/domain/career/record';
 import vocabulary from './vocabulary.json';
 import { Phrases, wordsOf } from './words';
 
-/** `other` is a dated table that is not service, such as courses or leave. */
-export type Subject = RecordType | 'other';
+/**
+ * `other` is a dated table that is not service, such as courses or leave.
+ * `portal` is the same, but its words head side boxes too, so it gives way to a
+ * table that has a school column.
+ */
+export type Subject = RecordType | 'other' | 'portal';
 
 const LONGEST_TITLE = 100;
 const TYPES = Object.entries(vocabulary.types).map(([type, phrases]) => ({
@@ -19,6 +23,7 @@ const ANY_TYPE = new Phrases(Object.values(vocabulary.types).flat());
 const WHOLE_CAREER = new Phrases(vocabulary.wholeCareer);
 const OTHER_TABLES = new Phrases(vocabulary.otherTables);
 const NOT_OTHER_TABLES = new Phrases(vocabulary.notOtherTables);
+const PORTAL_MATTERS = new Phrases(vocabulary.portalMatters);
 const FILLERS = new Phrases(vocabulary.fillers);
 
 /** Without `Ver mis…`, a section number or a count. */
@@ -28,7 +33,9 @@ const gist = (words: string): string =>
 /** What a caption or a heading says its table holds. */
 export function subjectOf(label: string): Subject | undefined {
   const words = WHOLE_CAREER.removeFrom(wordsOf(label));
-  if (SERVICE.isIn(words)) return 'service_period';
+  if (SERVICE.isIn(words) || /\by servicios\b|\bservicios y\b/.test(words))
+    return 'service_period';
+  if (PORTAL_MATTERS.starts(gist(words))) return 'portal';
   if (OTHER_TABLES.starts(gist(words)) && !NOT_OTHER_TABLES.isIn(words))
     return 'other';
   const [first] = TYPES.filter(({ phrases }) => phrases.isIn(words)).sort(
@@ -40,9 +47,10 @@ export function subjectOf(label: string): Subject | undefined {
     : typeNamed(label);
 }
 
-export function firstSubject(labels: readonly string[]): Subject | undefined {
-  return labels.map(subjectOf).find(Boolean);
-}
+export const isRecordType = (
+  subject: Subject | undefined
+): subject is RecordType =>
+  !!subject && subject !== 'other' && subject !== 'portal';
 
 /** Whether a text leads with a kind of record, as `Mis destinos` does. */
 export function namesRecords(text: string): boolean {
@@ -65,7 +73,7 @@ export function titleSubject(text: string): Subject | undefined {
   if (text.length > LONGEST_TITLE || isSentence || /:\s*\d{1,3}$/.test(text))
     return undefined;
   const subject = subjectOf(text);
-  return subject === 'other' || namesRecords(text) || typeNamed(text)
+  return !isRecordType(subject) || namesRecords(text) || typeNamed(text)
     ? subject
     : undefined;
 }

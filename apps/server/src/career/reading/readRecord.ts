@@ -7,7 +7,7 @@ import { UNNAMED_SCHOOL } from '@trayecto/domain/career/school';
 import type { Day } from '@trayecto/domain/common/day';
 import { isOpenEnd, looksLikeDate, readDate, splitRange } from './dates';
 import { Unreadable, type ReadRecord, type Row } from './grid';
-import type { Field } from './headings';
+import { readHeading, type Field } from './headings';
 import { typeNamed } from './labels';
 import { dateColumns, type Layout } from './layout';
 import { tidy } from './words';
@@ -23,6 +23,14 @@ export interface RowContext {
 const clip = (text: string, length: number): string =>
   text.slice(0, length).replace(/[\0\ud800-\udfff]/gu, '');
 
+/** Pages made for phones repeat the heading in each cell: `Desde: 01/09/2024`. */
+function withoutHeading(cell: string): string {
+  const colon = cell.indexOf(':');
+  return colon > 0 && readHeading(cell.slice(0, colon))?.isExact
+    ? cell.slice(colon + 1).trim()
+    : cell;
+}
+
 /** The texts of a row's start and end. Undefined where there is no such column. */
 export function dateTexts(
   cells: readonly string[],
@@ -31,7 +39,7 @@ export function dateTexts(
   const [first = '', second] = dateColumns(layout).map(column =>
     layout.splitDates.includes(column)
       ? cells.slice(column, column + 3).join('/')
-      : (cells[column] ?? '')
+      : withoutHeading(cells[column] ?? '')
   );
   const { start, end, date } = layout.columns;
   if (second !== undefined) return [first, second];
@@ -95,9 +103,10 @@ export function readRecord(row: Row, context: RowContext): ReadRecord {
   const isOwnExport = !!layout.columns.leftOut;
   const text = (field: Field): string =>
     layout.columns[field]
-      ?.map(
-        column =>
-          (isOwnExport ? row.cells[column]?.trim() : cells[column]) ?? ''
+      ?.map(column =>
+        isOwnExport
+          ? (row.cells[column]?.trim() ?? '')
+          : withoutHeading(cells[column] ?? '')
       )
       .find(cell => isOwnExport || !/^\p{Pd}*$/u.test(cell)) ?? '';
 

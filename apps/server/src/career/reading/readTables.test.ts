@@ -103,6 +103,31 @@ describe('layouts', () => {
         ]
       )}`,
     ],
+    ['a side box above it', `<div><h3>Avisos</h3></div>${ONE}`],
+    [
+      "a script's row template",
+      `<table><tr>${THS}<tr hidden><td>{c}<td>{d}<td>{h}<tr>${TDS}</table>`,
+    ],
+    [
+      'headings repeated in each cell',
+      table([HEADER, ROW.map((cell, at) => `<b>${HEADER[at]}: </b>${cell}`)]),
+    ],
+    [
+      'a planned end and a real one',
+      table([
+        ['Centro', 'Del', 'Fecha de cese', 'Cese', 'Fin previsto'],
+        [...ROW, 'Renuncia', '31/08/2021'],
+      ]),
+    ],
+    [
+      'sums and a dated stamp under it',
+      table([
+        HEADER,
+        ROW,
+        ['Tiempo acumulado', '', '1 año'],
+        ['Exportado el', '05/01/2027'],
+      ]),
+    ],
     [
       'a table of other dates',
       `${ONE}${table([
@@ -193,6 +218,16 @@ describe('record types', () => {
     expect(await linesIn(html)).toEqual([read(type)])
   );
 
+  test('a heading labels the next table, and later ones only through their school years', async () => {
+    const html = `<h2>Destinos</h2>${ONE}<p>Curso 2021/22</p>${ONE}${table([HEADER, ROW], 'Curso 2022/23')}${ONE}`;
+    expect(await linesIn(html)).toEqual([
+      read('post'),
+      read('post'),
+      read('post'),
+      read(),
+    ]);
+  });
+
   test('a section row changes the type', async () => {
     const html = `<table><tr>${THS}<tr><td colspan=3>Destinos<tr>${TDS}<tr><td colspan=3>Servicios prestados<tr>${TDS}</table>`;
     expect(await linesIn(html)).toEqual([read('post'), read()]);
@@ -245,6 +280,14 @@ test.each([
   [
     [HEADER, ['IES Sur', '01/09/2021', 'junio']],
     /^Fila 2: la fecha de fin «junio»/,
+  ],
+  [
+    [HEADER, ROW, ['Total', '', '30'], ['Los Olivos', 'ayer', 'hoy'], ROW],
+    /^Fila 4: .*«ayer»/,
+  ],
+  [
+    [HEADER, ['Interinidades'], ['Los Olivos', 'ayer', '']],
+    /^Fila 3: .*«ayer»/,
   ],
   [[['Centro', 'Desde', 'Salida'], ROW], /columna de la fecha de fin/],
   [[['Centro', 'Entrada', 'Hasta'], ROW], /columna de la fecha de inicio/],

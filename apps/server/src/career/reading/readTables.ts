@@ -1,7 +1,7 @@
 import { hasDates } from './findHeader';
 import type { Grid, Table } from './grid';
 import { GridReader } from './gridReader';
-import { firstSubject } from './labels';
+import { subjectOf, type Subject } from './labels';
 import type { Layout } from './layout';
 import { tidy } from './words';
 
@@ -11,16 +11,21 @@ import { tidy } from './words';
  */
 export function readTables(grids: readonly Grid[]): Table[] {
   const tables: Table[] = [];
-  let bareHeader: Layout | undefined;
+  let bare: { layout: Layout; subjects: Subject[] } | undefined;
   for (const { labels, rows } of grids) {
-    const reader = new GridReader(firstSubject(labels));
     // A scrolling web table keeps its header in one table and its rows in the next.
     const cells = rows[0]?.cells.map(tidy) ?? [];
-    if (bareHeader?.width === cells.length && hasDates(cells, bareHeader))
-      reader.begin(bareHeader);
+    const header =
+      bare?.layout.width === cells.length && hasDates(cells, bare.layout)
+        ? bare
+        : undefined;
+    const subjects: Subject[] =
+      header?.subjects ?? labels.flatMap(label => subjectOf(label) ?? []);
+    const reader = new GridReader(subjects);
+    if (header) reader.begin(header.layout);
     reader.read(rows);
     const isBare = reader.tables.at(-1)?.records.length === 0;
-    bareHeader = isBare ? reader.layout : undefined;
+    bare = isBare ? { layout: reader.layout!, subjects } : undefined;
     tables.push(...reader.tables);
   }
   return tables;

@@ -4,6 +4,7 @@ import { Phrases, wordsOf } from './words';
 
 const TOTALS = new Phrases(vocabulary.totals);
 const FOOTERS = new Phrases(vocabulary.footers);
+const DURATIONS = new Phrases(vocabulary.durations);
 const SCHOOL_WORDS = new Phrases(vocabulary.schoolWords);
 const NOTHING = new Phrases(vocabulary.notices.nothing).list.join('|');
 const RECORDS = new Phrases(vocabulary.notices.records).list.join('|');
@@ -45,16 +46,21 @@ export function isRemarkRow(
 ): boolean {
   const values = valuesOf(cells);
   const [first = ''] = values;
-  if (isDated)
-    return (
-      isRemark(first) && (!school || school === first || looksLikeDate(school))
-    );
   if (looksLikeSchool(school)) return false;
+  const namesNoSchool = !school || school === first || looksLikeDate(school);
+  if (isDated) {
+    const isStamp =
+      values.length === 2 && (isRemark(first) || / (el|a)$/.test(first));
+    return namesNoSchool && (isTotal(first) || isStamp);
+  }
+  const isSum = (text: string): boolean =>
+    isTotal(text) || DURATIONS.isIn(wordsOf(text));
   return (
-    values.some(isTotal) ||
-    isRemark(first) ||
-    /^curso\b/i.test(first) ||
-    values.every(text => /^\W*\d{0,4}\W*$/.test(text))
+    (school ? isSum(school) : values.some(isSum)) ||
+    (namesNoSchool && (isRemark(first) || /^curso\b/i.test(first))) ||
+    values.every(text => /^\W*\d{0,4}\W*$/.test(text)) ||
+    // Nothing but sums, wherever they fall.
+    (isTotal(first) && values.slice(1).every(text => /\d/.test(text)))
   );
 }
 
@@ -71,6 +77,8 @@ export function looksLikeRecord(
   const hasPeriod = dates.some((isDate, at) => isDate && dates[at + 1]);
   return (
     (isLabelled && hasPeriod) ||
-    (dates.includes(true) && cells.some(looksLikeSchool))
+    (dates.includes(true) &&
+      valuesOf(cells).length > 2 &&
+      cells.some(looksLikeSchool))
   );
 }

@@ -49,7 +49,7 @@ export class Phrases {
 /** One line with single spaces, and nothing invisible or unstorable. */
 export function tidy(text: string): string {
   return text
-    .replace(/[\0\u00ad\u200b-\u200f\ufeff\ud800-\udfff]/gu, '')
+    .replace(/[\0\u00ad\u200b\u200e\u200f\ufeff\ud800-\udfff]/gu, '')
     .replace(/\s+/g, ' ')
     .trim()
     .normalize();

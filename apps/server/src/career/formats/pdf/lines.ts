@@ -61,7 +61,8 @@ function phrasesOf(glyphs: Glyph[]): (Glyph | null)[][] {
   const drawsSpaces = glyphs.some(glyph => glyph.text === ' ');
   let spaces: Glyph[] = [];
   for (const glyph of glyphs) {
-    if (!glyph.text.trim()) {
+    // Fixed-width listings draw their rules with characters.
+    if (/^[\s|│]*$/.test(glyph.text)) {
       spaces.push(glyph);
       continue;
     }
