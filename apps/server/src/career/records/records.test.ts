@@ -106,7 +106,7 @@ test("a record shows in every year it touches, as in the app's own filter", asyn
     [{ schoolYear: 2021, type: 'termination' }, 1],
   ] as const) {
     const found = await ana.getAll(
-      `/service-records?limit=1&${new URLSearchParams(filter as {})}`
+      `/service-records?limit=1&${new URLSearchParams(filter as Record<string, string>)}`
     );
     expect(found).toHaveLength(count);
     expect(found).toEqual(filterRecords(items, filter, clock.today()));
