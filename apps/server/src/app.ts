@@ -4,6 +4,10 @@ import { guardRoutes } from './accounts/guard';
 import { calendarArea } from './calendar/area';
 import { careerArea } from './career/area';
 import { legalArea } from './legal/area';
+import { messagesArea } from './messages/area';
+import { reportableMessage } from './messages/reportable';
+import { moderationArea } from './moderation/area';
+import type { Reportables } from './moderation/reportable';
 import { notificationsArea } from './notifications/area';
 import { placesArea } from './places/area';
 import type { App, Area } from './platform/area';
@@ -28,7 +32,13 @@ export const AREAS: Area[] = [
   careerArea,
   calendarArea,
   notificationsArea,
+  messagesArea({
+  }),
 ];
+
+const REPORTABLE: Reportables = {
+  message: reportableMessage,
+};
 
 /** What local mode adds. */
 export interface Extras {
@@ -42,7 +52,7 @@ export async function buildApp(
   ctx: Context,
   { areas: extraAreas = [], sampleTeachers = [], webDir = WEB_DIR }: Extras = {}
 ): Promise<App> {
-  const others = [...AREAS, ...extraAreas];
+  const others = [...AREAS, moderationArea(AREAS, REPORTABLE), ...extraAreas];
   const areas = [accountsArea(others, sampleTeachers), ...others];
   await ctx.jobs.register(ctx, areas);
 

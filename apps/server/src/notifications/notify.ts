@@ -1,5 +1,5 @@
 import type { NotificationKind } from '@trayecto/domain/notifications/schemas';
-import { eq, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, eq, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
 import { accounts, profiles } from '../accounts/tables';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/types';
@@ -99,4 +99,20 @@ export function notifyAudience(
     ? eq(profiles.province, audience.province)
     : isNotNull(profiles.uid);
   return store(ctx, tx, teachers, notice);
+}
+
+/** Takes back a notification that no longer holds, which frees its `dedupeKey`. */
+export async function withdrawNotice(
+  tx: Db,
+  uid: string,
+  dedupeKey: string
+): Promise<void> {
+  await tx
+    .delete(notifications)
+    .where(
+      and(
+        eq(notifications.uid, uid),
+        eq(notifications.dedupeHash, digest(dedupeKey))
+      )
+    );
 }

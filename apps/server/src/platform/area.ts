@@ -27,6 +27,8 @@ export interface Area {
    * Only for what `ON DELETE CASCADE` cannot do. `ctx.db` is `tx` here.
    */
   erase?(ctx: Context, tx: Db, uid: string): Promise<void>;
+  /** Runs in the transaction that suspends an account, to take what it published off view. */
+  suspend?(ctx: Context, tx: Db, uid: string): Promise<void>;
   /** The area's top-level keys in "Descargar mis datos". */
   export?(ctx: Context, uid: string): Promise<Record<string, unknown>>;
   jobs?: Job<never>[];

@@ -1,0 +1,96 @@
+import type { Report, ReportInput } from '@trayecto/domain/moderation/report';
+import { and, asc, eq } from 'drizzle-orm';
+import { notifyAudience } from '../notifications/notify';
+import { inTransaction, type Context } from '../platform/context';
+import { found, invalid, notFound } from '../platform/errors';
+import { enforceLimit, resetLimit } from '../platform/limits';
+import { REPORTS } from './limits';
+import type { Reportables } from './reportable';
+import { reports } from './tables';
+
+export function toReport(row: typeof reports.$inferSelect): Report {
+  const { id, targetType, targetId, reason, createdAt } = row;
+  return {
+    id,
+    targetType,
+    targetId,
+    reason,
+    createdAt: createdAt.toISOString(),
+  };
+}
+
+/** Reporting again what is still under review adds nothing. */
+export function fileReport(
+  outer: Context,
+  reportables: Reportables,
+  reporterUid: string,
+  input: ReportInput
+): Promise<{ report: Report; isNew: boolean }> {
+  const { targetType, targetId } = input;
+  return inTransaction(outer, async ctx => {
+    const { db, clock } = ctx;
+    const target = await reportables[targetType]?.snapshot(
+      ctx,
+      reporterUid,
+      targetId
+    );
+    if (!target) throw notFound();
+    if (target.authorUid === reporterUid)
+      throw invalid('targetId', 'No puedes denunciar algo tuyo.');
+
+    const [created] = await db
+      .insert(reports)
+      .values({
+        ...input,
+        reporterUid,
+        authorUid: target.authorUid,
+        snapshot: target.text,
+        createdAt: clock.now(),
+      })
+      .onConflictDoNothing()
+      .returning();
+    if (!created) {
+      const earlier = await db
+        .select()
+        .from(reports)
+        .where(
+          and(
+            eq(reports.targetId, targetId),
+            eq(reports.reporterUid, reporterUid),
+            eq(reports.status, 'open')
+          )
+        );
+      return { report: toReport(found(earlier)), isNew: false };
+    }
+
+    await enforceLimit(ctx, REPORTS, reporterUid);
+    await notifyAudience(ctx, db, 'editors', {
+      kind: 'report',
+      title: 'Hay denuncias por revisar',
+      // At most one an hour, however many arrive.
+      dedupeKey: `reports:${clock.now().toISOString().slice(0, 13)}`,
+    });
+    return { report: toReport(created), isNew: true };
+  });
+}
+
+export async function reportsBy(
+  { db }: Context,
+  uid: string
+): Promise<Report[]> {
+  const rows = await db
+    .select()
+    .from(reports)
+    .where(eq(reports.reporterUid, uid))
+    .orderBy(asc(reports.createdAt));
+  return rows.map(toReport);
+}
+
+/** The report still reaches the editors, without the words of whoever has left. */
+export async function forgetReporter(ctx: Context, uid: string): Promise<void> {
+  await ctx.db
+    .update(reports)
+    .set({ reporterUid: null, reason: null })
+    .where(eq(reports.reporterUid, uid));
+  await resetLimit(ctx, REPORTS, uid);
+}
