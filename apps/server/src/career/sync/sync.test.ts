@@ -302,7 +302,7 @@ describe('runs', () => {
 
 test('credentials reach no table, log or answer, even when the portal echoes them', async () => {
   const ana = await teacher();
-  const secrets = { username: 'usuaria-xyz', password: 'clave-xyz' };
+  const secrets = { username: 'usuaria-x.y.z', password: 'clave-x.y.z' };
   const echo = Object.values(secrets).join('-');
   const answers = [];
   for (const site of [
@@ -325,7 +325,7 @@ test('credentials reach no table, log or answer, even when the portal echoes the
     200, 422, 502, 502, 502,
   ]);
   expect(JSON.stringify(stored)).toContain('IES Sur');
-  expect(JSON.stringify([stored, logs, answers])).not.toContain('xyz');
+  expect(JSON.stringify([stored, logs, answers])).not.toContain('x.y.z');
 });
 
 test('records and runs are exported with the account, and go with it', async () => {
