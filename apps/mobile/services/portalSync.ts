@@ -1,4 +1,3 @@
-import { randomUUID } from 'expo-crypto';
 import {
   SYNC_TIMEOUT_MS,
   syncErrorCodeSchema,
@@ -10,6 +9,7 @@ import {
 import type { Page } from '@trayecto/domain/common/schemas';
 import { api, request } from './api';
 import { errorMessage, hasCode, type ApiError } from './apiError';
+import { newId } from './newId';
 import type { PortalLogin } from './portalLogin';
 import { currentSession } from './session';
 
@@ -94,7 +94,7 @@ export async function startSync(
   login: PortalLogin,
   onStage: OnStage
 ): Promise<{ outcome: SyncOutcome | null; usedLogin: boolean }> {
-  const runId = randomUUID();
+  const runId = newId();
   const reply = request<SyncResult>({
     method: 'POST',
     url: '/sync',

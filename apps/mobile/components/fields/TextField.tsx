@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { IconButton } from '@/components/ui/IconButton';
@@ -7,6 +7,7 @@ import { space } from '@/theme/tokens';
 import { fieldStyles, OutlinedField, type FieldProps } from './Field';
 
 export interface InputProps extends Omit<TextInputProps, 'value' | 'onChange'> {
+  ref?: Ref<TextInput>;
   label: string;
   value: string | null | undefined;
   onChange: (text: string) => void;

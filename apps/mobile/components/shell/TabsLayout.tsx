@@ -2,7 +2,9 @@ import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shortCount } from '@/components/messages/UnreadCount';
 import { Icon } from '@/components/ui/Icon';
+import { useUnreadCount } from '@/hooks/useConversations';
 import { usePalette } from '@/hooks/usePalette';
 import { font } from '@/theme/tokens';
 
@@ -26,6 +28,11 @@ export default function TabsLayout(): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
+  const count = useUnreadCount();
+  const unreadBadge = count > 0 && {
+    tabBarBadge: shortCount(count),
+    tabBarAccessibilityLabel: t('messages.tabUnread', { count }),
+  };
   return (
     <Tabs
       screenOptions={{
@@ -39,6 +46,11 @@ export default function TabsLayout(): ReactElement {
           lineHeight: 16,
           fontWeight: '400',
         },
+        tabBarBadgeStyle: {
+          fontFamily: font.bold,
+          color: palette.onPrimary,
+          backgroundColor: palette.primary,
+        },
         tabBarStyle: { height: 58 + bottom },
       }}
     >
@@ -48,6 +60,7 @@ export default function TabsLayout(): ReactElement {
           name={name}
           options={{
             title: t(`shell.tabs.${name}`),
+            ...(name === 'messages' && unreadBadge),
             tabBarIcon: ({ focused }) => (
               <Icon
                 name={focused ? icon : idleIcon}

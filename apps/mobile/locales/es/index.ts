@@ -3,6 +3,7 @@ export { calendar } from './calendar';
 export { career } from './career';
 export { common } from './common';
 export { legal } from './legal';
+export { messages } from './messages';
 export { moderation } from './moderation';
 export { push } from './push';
 export { shell } from './shell';

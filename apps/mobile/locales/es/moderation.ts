@@ -9,7 +9,6 @@ export const moderation = {
   unblockName: 'Desbloquear a {{name}}',
   unblocked: 'Has desbloqueado a {{name}}.',
   blockedTitle: 'Personas bloqueadas',
-  blockedDescription: 'A quién has bloqueado y cómo deshacerlo',
   blockedSince: 'Desde el {{day}}',
   noBlocks: 'No has bloqueado a nadie',
   noBlocksMessage:
@@ -48,7 +47,6 @@ export const moderation = {
   reasonGone: 'Quien denunció ha eliminado su cuenta.',
   reportCount: '{{count}} denuncias a esta cuenta',
   status: {
-    open: 'Pendiente',
     dismissed: 'Descartada',
     removed: 'Oferta retirada',
     suspended: 'Cuenta suspendida',

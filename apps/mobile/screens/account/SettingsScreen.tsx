@@ -35,6 +35,11 @@ export default function SettingsScreen(): ReactElement {
           />
         )}
         <ListRow
+          icon="account-cancel-outline"
+          title={t('moderation.blockedTitle')}
+          onPress={() => router.push('/settings/blocked')}
+        />
+        <ListRow
           icon="information-outline"
           title={t('legal.title')}
           description={t('legal.summary')}

@@ -1,0 +1,52 @@
+import type { Conversation } from '@trayecto/domain/messages/conversation';
+import { router, type Href } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { Column, layout } from '@/components/ui/Layout';
+import { Touchable } from '@/components/ui/Touchable';
+import { usePalette } from '@/hooks/usePalette';
+import { tint } from '@/theme/palette';
+import { space } from '@/theme/tokens';
+import { SUBJECTS } from './subjects';
+
+/** What the conversation is about, and whether that has ended. */
+export function SubjectBar({
+  conversation: { subject, contextType },
+}: {
+  conversation: Conversation;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  if (!subject) return null;
+  const { icon, path } = SUBJECTS[contextType];
+  const { title, hasEnded, linkId } = subject;
+  const tone = hasEnded ? 'warning' : 'accent';
+  // Both lines are capped, to leave the messages room above the keyboard.
+  const line = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
+  return (
+    <Touchable
+      onPress={
+        linkId ? () => router.navigate(`${path}/${linkId}` as Href) : undefined
+      }
+      style={[layout.row, styles.bar, { backgroundColor: tint(palette[tone]) }]}
+    >
+      <Icon name={icon} size={20} tone={tone} />
+      <Column fill>
+        <AppText variant="caption" tone={tone} {...line}>
+          {t(`messages.${hasEnded ? 'ended' : 'subject'}.${contextType}`)}
+        </AppText>
+        <AppText variant="label" {...line}>
+          {title}
+        </AppText>
+      </Column>
+      {linkId && <Icon name="chevron-right" size={20} tone="muted" />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: space.md, paddingHorizontal: space.lg, paddingVertical: 6 },
+});
