@@ -9,10 +9,10 @@ import type { Notice } from './notice';
 /** Each topic's list, and the queries that its notifications put out of date. */
 const TOPICS = {
   calls: { list: '/calls', stale: ['calls'] },
-  drafts: { list: '/editor', stale: ['editor'] },
+  drafts: { list: '/editor', stale: ['calls', 'news', 'sources'] },
   reports: { list: '/editor/reports', stale: ['reports'] },
   swaps: { list: '/swaps', stale: ['swaps'] },
-  messages: { list: '/messages', stale: ['inbox'] },
+  messages: { list: '/messages', stale: ['inbox', 'thread'] },
   driving: { list: '/rides/mine', stale: ['rides'] },
   bookings: { list: '/rides/bookings', stale: ['rides'] },
 };
