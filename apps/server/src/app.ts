@@ -2,6 +2,7 @@ import { accountsArea } from './accounts/area';
 import type { SampleTeachers } from './accounts/authRoutes';
 import { guardRoutes } from './accounts/guard';
 import { calendarArea } from './calendar/area';
+import { bulletinsArea } from './bulletins/area';
 import { careerArea } from './career/area';
 import { legalArea } from './legal/area';
 import { messagesArea } from './messages/area';
@@ -29,6 +30,7 @@ export const AREAS: Area[] = [
   platformArea,
   legalArea,
   placesArea,
+  bulletinsArea,
   careerArea,
   calendarArea,
   notificationsArea,

@@ -7,6 +7,7 @@ import { grantEditorCommand } from './cli/grantEditor';
 import { reinstateCommand } from './cli/reinstate';
 import { resetPasswordCommand } from './cli/resetPassword';
 import { serveCommand } from './cli/serve';
+import { runImportersCommand } from './cli/runImporters';
 import { startCommand } from './cli/start';
 import { OperatorError } from './platform/errors';
 import { maskError } from './platform/log';
@@ -24,6 +25,7 @@ program
   .addCommand(reinstateCommand)
   .addCommand(deleteAccountCommand)
   .addCommand(checkPageCommand)
+  .addCommand(runImportersCommand)
   .addCommand(grantEditorCommand);
 
 try {

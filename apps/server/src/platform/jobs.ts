@@ -27,6 +27,8 @@ export interface Jobs {
   send<Data extends object>(db: Db, job: Job<Data>, data: Data): Promise<void>;
   /** Drops the jobs, waiting or failed, whose data holds this text. */
   forget(db: Db, text: string): Promise<void>;
+  /** After a commit: starts what it sent without waiting for the next poll. */
+  wake(): void;
   /** Runs all that is waiting, and throws if a job does. */
   drain(): Promise<void>;
   /** Starts polling for jobs, and the schedules. */
@@ -101,6 +103,9 @@ export async function openJobs(database: Database, log: Log): Promise<Jobs> {
         await db.execute(
           sql`delete from ${table} where strpos(data::text, ${text}) > 0`
         );
+    },
+    wake() {
+      if (poller) setImmediate(poll);
     },
     async drain() {
       for (let hasRun = true; hasRun;) {

@@ -63,6 +63,9 @@ const environmentSchema = z.object({
     .max(55)
     .default(50),
   SAMPLE_DATA: z.enum(['on', 'off'], 'must be on or off').optional(),
+  SIPRI_URL: secureUrl.optional(),
+  BOJA_FEED_URL: secureUrl.optional(),
+  NEWS_FEED_URLS: commaSeparated.pipe(z.array(secureUrl)),
   RATE_LIMIT_FACTOR: z.coerce
     .number('must be a number above 0')
     .positive()

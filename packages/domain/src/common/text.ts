@@ -12,3 +12,10 @@ export function fold(text: string): string {
 export function firstName(displayName: string | null): string {
   return displayName?.trim().split(/\s+/)[0] || 'Docente';
 }
+
+/** The text, cut with an ellipsis if it is longer than `maxLength`. */
+export function shorten(text: string, maxLength: number): string {
+  if (text.length <= maxLength) return text;
+  const kept = text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, '');
+  return `${kept.trimEnd()}…`;
+}

@@ -16,6 +16,7 @@ export interface Submission {
   body: string;
   /** The page that holds the form. */
   from: URL;
+  headers?: Record<string, string>;
 }
 
 /** One run's visit: it keeps cookies, and goes nowhere but the given origins. */
@@ -82,6 +83,7 @@ export class Browser {
       'user-agent': 'Mozilla/5.0 (compatible; Trayecto)',
       accept: 'text/html,application/pdf;q=0.9,*/*;q=0.5',
       'accept-language': 'es-ES,es',
+      ...form?.headers,
     });
     const cookie = await this.jar.getCookieString(url.href);
     if (cookie) headers.set('cookie', cookie);

@@ -11,7 +11,8 @@ export const select = (query: string, root: AnyNode): Element[] =>
 export class Page {
   readonly isPdf: boolean;
   readonly encoding: string;
-  /** Empty for a PDF. */
+  /** Empty for a PDF, as is `document`. */
+  readonly text: string;
   readonly document: Document;
   private readonly base: URL;
   private cachedLines: string[] | undefined;
@@ -28,7 +29,8 @@ export class Page {
     const options = sniffing(bytes, charset);
     this.isPdf = isPdf(bytes);
     this.encoding = getEncoding(bytes, options);
-    this.document = parseHtml(this.isPdf ? '' : decodeBuffer(bytes, options));
+    this.text = this.isPdf ? '' : decodeBuffer(bytes, options);
+    this.document = parseHtml(this.text);
     const base = this.select('base[href]')[0]?.attribs.href;
     this.base = URL.parse(base ?? '', url.href) ?? url;
   }

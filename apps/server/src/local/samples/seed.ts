@@ -1,5 +1,6 @@
 import { inTransaction, type Context } from '../../platform/context';
 import { seededSamples } from '../tables';
+import { seedBulletins } from './bulletins';
 import { seedCareers } from './career';
 import { ensureSampleTeacher } from './ensureTeacher';
 import { SAMPLE_TEACHERS } from './teachers';
@@ -12,6 +13,7 @@ async function seedTeachers(ctx: Context): Promise<void> {
 /** In order. Each dates its rows from `ctx.clock.today()`. */
 const SAMPLES: Record<string, (ctx: Context) => Promise<void>> = {
   teachers: seedTeachers,
+  bulletins: seedBulletins,
   careers: seedCareers,
 };
 

@@ -1,0 +1,73 @@
+import {
+  desc,
+  getTableColumns,
+  getTableName,
+  sql,
+  type Column,
+  type SQL,
+} from 'drizzle-orm';
+import { prepared } from '../platform/database/prepared';
+import type { Db } from '../platform/database/types';
+import type { BulletinTable, RowOf } from './tables';
+
+const RECENT_ROWS = sql.raw('600');
+
+interface Search {
+  /** From `termsQuery`. */
+  query: string;
+  /** The date and number of the last row already seen. */
+  after: [date: string, number: number] | null;
+  rows: number;
+}
+
+/**
+ * Finds a table's newest matches. What is common fills a page from the latest
+ * rows, and what does not is rare enough to collect through the index of terms.
+ * Left to choose, the planner misjudges words and reads the whole table.
+ */
+export function finderOf<Table extends BulletinTable>(
+  table: Table,
+  date: Column
+): (db: Db, search: Search) => Promise<RowOf<Table>[]> {
+  const { terms, ...columns } = getTableColumns(table as BulletinTable);
+  const { id, number } = columns;
+  const matches = sql`@@ ${sql.placeholder('query')}::tsquery`;
+  const isOlder = sql`(${date}, ${number})
+    < (${sql.placeholder('date')}, ${sql.placeholder('number')})`;
+
+  // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle derives the statement's type.
+  const statement = (name: string, candidates: SQL) =>
+    prepared(db =>
+      db
+        .select(columns)
+        .from(table as BulletinTable)
+        .where(
+          sql`${id} = any(array(${candidates}
+            order by dated desc, number desc limit ${sql.placeholder('rows')}))`
+        )
+        .orderBy(desc(date), desc(number))
+        .prepare(`${name}_${getTableName(table)}`)
+    );
+  const recent = statement(
+    'recent',
+    sql`select id from (
+      select id, ${date} as dated, number, terms from ${table} where ${isOlder}
+      order by dated desc, number desc limit ${RECENT_ROWS}
+    ) as latest where terms ${matches}`
+  );
+  const rare = statement(
+    'rare',
+    sql`with matching as materialized (
+      select id, ${date} as dated, number from ${table} where ${terms} ${matches}
+    ) select id from matching
+    where (dated, number) < (${sql.placeholder('date')}, ${sql.placeholder('number')})`
+  );
+
+  return async (db, { query, after, rows }) => {
+    const [from, fromNumber] = after ?? ['infinity', 0];
+    const values = { query, rows, date: from, number: fromNumber };
+    const page = await recent(db).execute(values);
+    const found = page.length === rows ? page : await rare(db).execute(values);
+    return found as unknown as RowOf<Table>[];
+  };
+}

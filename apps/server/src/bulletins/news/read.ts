@@ -1,0 +1,46 @@
+import type { BulletinQuery } from '@trayecto/domain/bulletins/bulletin';
+import type { NewsItem } from '@trayecto/domain/bulletins/news';
+import type { Page } from '@trayecto/domain/common/schemas';
+import { z } from '@trayecto/domain/common/zod';
+import { eq } from 'drizzle-orm';
+import type { Teacher } from '../../platform/area';
+import { cursorOf, instantKey } from '../../platform/cursor';
+import type { Db } from '../../platform/database/types';
+import { visibleRow, visibleStatus } from '../drafts';
+import { finderOf } from '../finder';
+import { news, type RowOf } from '../tables';
+import { termsQuery } from '../terms';
+
+const cursor = cursorOf(z.tuple([instantKey, z.int32()]));
+const findNews = finderOf(news, news.publishedAt);
+
+export function toNewsItem(
+  row: RowOf<typeof news>
+): NewsItem & { number: number } {
+  return { ...row, publishedAt: row.publishedAt.toISOString() };
+}
+
+export async function listNews(
+  db: Db,
+  teacher: Teacher,
+  { q = '', limit, ...asked }: BulletinQuery
+): Promise<Page<NewsItem>> {
+  const rows = await findNews(db, {
+    query: termsQuery(q, { status: visibleStatus(teacher, asked.status) }),
+    after: cursor.read(asked.cursor),
+    rows: limit + 1,
+  });
+  return cursor.page(rows.map(toNewsItem), limit, item => [
+    item.publishedAt,
+    item.number,
+  ]);
+}
+
+export async function readNewsItem(
+  db: Db,
+  teacher: Teacher,
+  id: string
+): Promise<NewsItem> {
+  const rows = await db.select().from(news).where(eq(news.id, id));
+  return toNewsItem(visibleRow(teacher, rows));
+}
