@@ -13,3 +13,10 @@ const today = (): Day => madridDay(new Date());
 export function useToday(): Day {
   return useSyncExternalStore(everyMinute, today);
 }
+
+const thisMinute = (): number => Math.floor(Date.now() / 60_000) * 60_000;
+
+/** The time, to the minute. It moves on while the screen is open. */
+export function useNow(): Date {
+  return new Date(useSyncExternalStore(everyMinute, thisMinute));
+}

@@ -1,9 +1,10 @@
 import type { ComponentType } from 'react';
 import type { TeacherStatus } from '@trayecto/domain/accounts/profile';
 import { HolidaysCard } from '@/components/calendar/HolidaysCard';
+import { CallsCard } from '@/components/bulletins/CallsCard';
+import { PublicationCard } from '@/components/bulletins/PublicationCard';
 import { CurrentPostCard } from '@/components/career/CurrentPostCard';
 import { ServiceCard } from '@/components/career/ServiceCard';
-import { CallsCard } from './CallsCard';
 
 type CardName =
   | 'currentPost'
@@ -18,6 +19,7 @@ export const CARDS: Partial<Record<CardName, ComponentType>> = {
   calls: CallsCard,
   currentPost: CurrentPostCard,
   holidays: HolidaysCard,
+  publication: PublicationCard,
   service: ServiceCard,
 };
 

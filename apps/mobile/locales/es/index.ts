@@ -1,7 +1,9 @@
 export { account } from './account';
 export { calendar } from './calendar';
+export { bulletins } from './bulletins';
 export { career } from './career';
 export { common } from './common';
+export { editor } from './editor';
 export { legal } from './legal';
 export { messages } from './messages';
 export { moderation } from './moderation';

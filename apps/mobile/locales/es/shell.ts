@@ -4,7 +4,6 @@ export const shell = {
   greeting: '¡Hola, {{name}}!',
   notFound: 'Esta página no existe',
   notFoundMessage: 'Puede que el enlace esté incompleto o haya caducado.',
-  nextPublication: 'Próxima publicación (estimada): {{day}}',
   goHome: 'Ir al inicio',
   tabs: {
     index: 'Inicio',
