@@ -44,6 +44,46 @@ CREATE TABLE "sessions" (
 	"last_used_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "calls" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "calls_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"title" text NOT NULL,
+	"source_ref" text NOT NULL,
+	"status" text NOT NULL,
+	"terms" "tsvector" NOT NULL,
+	"category" text NOT NULL,
+	"province" text,
+	"summary" text NOT NULL,
+	"published_on" date NOT NULL,
+	"closes_at" timestamp (3) with time zone,
+	"is_announced" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "imported_items" (
+	"key_hash" text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "news" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"number" integer GENERATED ALWAYS AS IDENTITY (sequence name "news_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"title" text NOT NULL,
+	"source_ref" text NOT NULL,
+	"status" text NOT NULL,
+	"terms" "tsvector" NOT NULL,
+	"body" text NOT NULL,
+	"published_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "source_checks" (
+	"address_hash" text PRIMARY KEY NOT NULL,
+	"checked_at" timestamp (3) with time zone NOT NULL,
+	"outcome" text NOT NULL,
+	"found" integer NOT NULL,
+	"added" integer NOT NULL,
+	"last_ok_at" timestamp (3) with time zone,
+	"last_added_at" timestamp (3) with time zone
+);
+--> statement-breakpoint
 CREATE TABLE "holiday_edits" (
 	"municipality" text NOT NULL,
 	"date" date NOT NULL,
@@ -178,6 +218,10 @@ ALTER TABLE "notifications" ADD CONSTRAINT "notifications_uid_accounts_uid_fk" F
 CREATE INDEX "accounts_editors" ON "accounts" USING btree ("uid") WHERE "accounts"."is_editor";--> statement-breakpoint
 CREATE INDEX "profiles_by_province" ON "profiles" USING btree ("province");--> statement-breakpoint
 CREATE INDEX "sessions_by_teacher" ON "sessions" USING btree ("uid");--> statement-breakpoint
+CREATE INDEX "calls_by_date" ON "calls" USING btree ("published_on","number");--> statement-breakpoint
+CREATE INDEX "calls_by_terms" ON "calls" USING gin ("terms") WITH (fastupdate=off);--> statement-breakpoint
+CREATE INDEX "news_by_date" ON "news" USING btree ("published_at","number");--> statement-breakpoint
+CREATE INDEX "news_by_terms" ON "news" USING gin ("terms") WITH (fastupdate=off);--> statement-breakpoint
 CREATE INDEX "holiday_edits_by_province" ON "holiday_edits" USING btree ("province","date");--> statement-breakpoint
 CREATE INDEX "service_records_by_start" ON "service_records" USING btree ("uid","start_date","id");--> statement-breakpoint
 CREATE INDEX "sync_runs_by_start" ON "sync_runs" USING btree ("uid","started_at","id");--> statement-breakpoint
