@@ -24,6 +24,9 @@ import { recordRoutes } from './platform/http/routeTable';
 import { serveWebApp } from './platform/http/webApp';
 import { WEB_DIR } from './platform/paths';
 import { platformArea } from './platform/platformArea';
+import { swapsArea } from './swaps/area';
+import { reportableOffer } from './swaps/offer/withdraw';
+import { swapSubject } from './swaps/subject';
 
 // prettier-ignore
 export const AREAS: Area[] = [
@@ -32,13 +35,16 @@ export const AREAS: Area[] = [
   placesArea,
   bulletinsArea,
   careerArea,
+  swapsArea,
   calendarArea,
   notificationsArea,
   messagesArea({
+    swap: swapSubject,
   }),
 ];
 
 const REPORTABLE: Reportables = {
+  offer: reportableOffer,
   message: reportableMessage,
 };
 

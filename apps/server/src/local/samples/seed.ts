@@ -3,6 +3,7 @@ import { seededSamples } from '../tables';
 import { seedBulletins } from './bulletins';
 import { seedCareers } from './career';
 import { ensureSampleTeacher } from './ensureTeacher';
+import { seedSwaps } from './swaps';
 import { SAMPLE_TEACHERS } from './teachers';
 
 async function seedTeachers(ctx: Context): Promise<void> {
@@ -15,6 +16,7 @@ const SAMPLES: Record<string, (ctx: Context) => Promise<void>> = {
   teachers: seedTeachers,
   bulletins: seedBulletins,
   careers: seedCareers,
+  swaps: seedSwaps,
 };
 
 /** Seeds each set once and whole, so what a newcomer changes stays changed. */

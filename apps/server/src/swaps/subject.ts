@@ -1,0 +1,52 @@
+import { provinceName } from '@trayecto/domain/catalogue/provinces';
+import { inArray } from 'drizzle-orm';
+import type { Subject } from '../messages/subject';
+import { notFound } from '../platform/errors';
+import { OFFER_GONE } from './browse/detail';
+import { findOffer, ifActive } from './offer/store';
+import { swapOffers, type OfferRow } from './tables';
+
+/** Offers as what a conversation is about. */
+export const swapSubject: Subject = {
+  async findContact(ctx, _uid, { contextId }) {
+    const offer = await findOffer(ctx.db, contextId);
+    if (!offer) throw notFound(OFFER_GONE);
+    return {
+      otherUid: offer.uid,
+      refusal: ifActive(ctx, offer) ? undefined : notFound(OFFER_GONE),
+    };
+  },
+
+  async describe(ctx, uid, threads) {
+    const uids = [uid, ...threads.map(thread => thread.otherUid)];
+    const offers = await ctx.db
+      .select()
+      .from(swapOffers)
+      .where(inArray(swapOffers.uid, uids));
+    const activeOf = (owner: string): OfferRow | null =>
+      ifActive(
+        ctx,
+        offers.find(offer => offer.uid === owner)
+      );
+    const mine = offers.find(offer => offer.uid === uid);
+
+    return threads.map(({ contextId, otherUid }) => {
+      const theirs = activeOf(otherUid);
+      if (theirs)
+        return {
+          title: `Permuta con ${provinceName(theirs.province)}: ${theirs.currentPost}`,
+          hasEnded: false,
+          linkId: theirs.id,
+        };
+      // Someone who never published may write about the viewer's offer.
+      const isAboutMine =
+        contextId === mine?.id && offers.every(one => one.uid !== otherUid);
+      const linkId = (isAboutMine && activeOf(uid)?.id) || null;
+      return {
+        title: isAboutMine ? 'Tu oferta de permuta' : 'Oferta de permuta',
+        hasEnded: linkId === null,
+        linkId,
+      };
+    });
+  },
+};

@@ -1,0 +1,125 @@
+import type {
+  Facts,
+  OfferStatus,
+  PostKind,
+} from '@trayecto/domain/swaps/offer';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { owner } from '../accounts/tables';
+import { day, id, instant } from '../platform/database/columns';
+
+/** One row per teacher for good, so that an offer's id outlives closing it. */
+export const swapOffers = pgTable(
+  'swap_offers',
+  {
+    id: id(),
+    /** The order in which chains visit offers, which no edit changes. */
+    serial: integer().notNull().generatedAlwaysAsIdentity(),
+    uid: owner().unique(),
+    body: text().notNull(),
+    specialty: text().notNull(),
+    province: text().notNull(),
+    currentPost: text().notNull(),
+    desiredProvinces: text().array().notNull(),
+    /** Read it through `statusOf`: an active offer may have lapsed since. */
+    status: text().$type<OfferStatus>().notNull(),
+    postKind: text().$type<PostKind>(),
+    isBilingual: boolean(),
+    municipality: text(),
+    wantedMunicipality: text(),
+    note: text(),
+    facts: jsonb().$type<Facts>(),
+    serviceYears: integer(),
+    serviceYearsFixedUntil: instant(),
+    renewalNotice: text().$type<'due' | 'lapsed'>(),
+    removedAt: instant(),
+    updatedAt: instant().notNull(),
+  },
+  ({ id, serial, body, specialty, province, updatedAt, ...table }) => {
+    const isActive = sql`${table.status} = 'active'`;
+    return [
+      index('swap_offers_by_age').on(updatedAt, id).where(isActive),
+      index('swap_offers_by_specialty')
+        .on(body, specialty, updatedAt, id)
+        .where(isActive),
+      index('swap_offers_by_province')
+        .on(province, updatedAt, id)
+        .where(isActive),
+      index('swap_offers_by_target')
+        .using('gin', table.desiredProvinces)
+        .where(isActive),
+      index('swap_offers_by_serial')
+        .on(body, specialty, serial)
+        .where(isActive),
+    ];
+  }
+);
+export type OfferRow = typeof swapOffers.$inferSelect;
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle derives row types from the builder's inferred type.
+const offerId = () =>
+  uuid()
+    .notNull()
+    .references(() => swapOffers.id, { onDelete: 'cascade' });
+
+/**
+ * An active offer, once for each province it wants: an array cannot be indexed
+ * in order, and these rows can. Only `offer/wishes.ts` writes them.
+ */
+export const swapWishes = pgTable(
+  'swap_wishes',
+  {
+    offerId: offerId(),
+    target: text().notNull(),
+    uid: uuid().notNull(),
+    body: text().notNull(),
+    specialty: text().notNull(),
+    province: text().notNull(),
+    /** The empty string when unsaid. */
+    kind: text().notNull(),
+    /** The post's municipality, or its province when that is unsaid. */
+    place: text().notNull(),
+    updatedAt: instant().notNull(),
+  },
+  ({ offerId, target, uid, body, specialty, kind, updatedAt, ...where }) => [
+    primaryKey({ columns: [offerId, target] }),
+    ...(['province', 'place'] as const).map(by =>
+      index(`swap_wishes_by_${by}`).on(
+        body,
+        specialty,
+        target,
+        where[by],
+        kind,
+        updatedAt,
+        offerId,
+        uid
+      )
+    ),
+  ]
+);
+
+/** Two offers that have been told of each other, the lesser id first. */
+export const swapPairs = pgTable(
+  'swap_pairs',
+  { lesserId: offerId(), greaterId: offerId() },
+  table => [
+    primaryKey({ columns: [table.lesserId, table.greaterId] }),
+    index('swap_pairs_by_greater').on(table.greaterId),
+  ]
+);
+
+/** How many new matches an offer gained on the last day that it gained any. */
+export const swapTallies = pgTable('swap_tallies', {
+  offerId: offerId().primaryKey(),
+  day: day().notNull(),
+  matches: integer().notNull(),
+});
