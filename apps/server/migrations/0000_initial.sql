@@ -199,6 +199,55 @@ CREATE TABLE "rate_limits" (
 	"resets_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "swap_offers" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"serial" integer GENERATED ALWAYS AS IDENTITY (sequence name "swap_offers_serial_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"uid" uuid NOT NULL,
+	"body" text NOT NULL,
+	"specialty" text NOT NULL,
+	"province" text NOT NULL,
+	"current_post" text NOT NULL,
+	"desired_provinces" text[] NOT NULL,
+	"status" text NOT NULL,
+	"post_kind" text,
+	"is_bilingual" boolean,
+	"municipality" text,
+	"wanted_municipality" text,
+	"note" text,
+	"facts" jsonb,
+	"service_years" integer,
+	"service_years_fixed_until" timestamp (3) with time zone,
+	"renewal_notice" text,
+	"removed_at" timestamp (3) with time zone,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "swap_offers_uid_unique" UNIQUE("uid")
+);
+--> statement-breakpoint
+CREATE TABLE "swap_pairs" (
+	"lesser_id" uuid NOT NULL,
+	"greater_id" uuid NOT NULL,
+	CONSTRAINT "swap_pairs_lesser_id_greater_id_pk" PRIMARY KEY("lesser_id","greater_id")
+);
+--> statement-breakpoint
+CREATE TABLE "swap_tallies" (
+	"offer_id" uuid PRIMARY KEY NOT NULL,
+	"day" date NOT NULL,
+	"matches" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "swap_wishes" (
+	"offer_id" uuid NOT NULL,
+	"target" text NOT NULL,
+	"uid" uuid NOT NULL,
+	"body" text NOT NULL,
+	"specialty" text NOT NULL,
+	"province" text NOT NULL,
+	"kind" text NOT NULL,
+	"place" text NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "swap_wishes_offer_id_target_pk" PRIMARY KEY("offer_id","target")
+);
+--> statement-breakpoint
 ALTER TABLE "password_resets" ADD CONSTRAINT "password_resets_uid_accounts_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."accounts"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "profiles" ADD CONSTRAINT "profiles_uid_accounts_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."accounts"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_uid_accounts_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."accounts"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -215,6 +264,11 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_uid_accounts_uid_fk" FORE
 ALTER TABLE "reports" ADD CONSTRAINT "reports_author_uid_accounts_uid_fk" FOREIGN KEY ("author_uid") REFERENCES "public"."accounts"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_counters" ADD CONSTRAINT "notification_counters_uid_accounts_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."accounts"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_uid_accounts_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."accounts"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "swap_offers" ADD CONSTRAINT "swap_offers_uid_accounts_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."accounts"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "swap_pairs" ADD CONSTRAINT "swap_pairs_lesser_id_swap_offers_id_fk" FOREIGN KEY ("lesser_id") REFERENCES "public"."swap_offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "swap_pairs" ADD CONSTRAINT "swap_pairs_greater_id_swap_offers_id_fk" FOREIGN KEY ("greater_id") REFERENCES "public"."swap_offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "swap_tallies" ADD CONSTRAINT "swap_tallies_offer_id_swap_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."swap_offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "swap_wishes" ADD CONSTRAINT "swap_wishes_offer_id_swap_offers_id_fk" FOREIGN KEY ("offer_id") REFERENCES "public"."swap_offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "accounts_editors" ON "accounts" USING btree ("uid") WHERE "accounts"."is_editor";--> statement-breakpoint
 CREATE INDEX "profiles_by_province" ON "profiles" USING btree ("province");--> statement-breakpoint
 CREATE INDEX "sessions_by_teacher" ON "sessions" USING btree ("uid");--> statement-breakpoint
@@ -237,4 +291,12 @@ CREATE INDEX "reports_by_author" ON "reports" USING btree ("author_uid");--> sta
 CREATE INDEX "reports_by_age" ON "reports" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "reports_by_status" ON "reports" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_one_open" ON "reports" USING btree ("target_id","reporter_uid") WHERE "reports"."status" = 'open';--> statement-breakpoint
-CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("uid","dedupe_hash") WHERE "notifications"."dedupe_hash" is not null;
+CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("uid","dedupe_hash") WHERE "notifications"."dedupe_hash" is not null;--> statement-breakpoint
+CREATE INDEX "swap_offers_by_age" ON "swap_offers" USING btree ("updated_at","id") WHERE "swap_offers"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "swap_offers_by_specialty" ON "swap_offers" USING btree ("body","specialty","updated_at","id") WHERE "swap_offers"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "swap_offers_by_province" ON "swap_offers" USING btree ("province","updated_at","id") WHERE "swap_offers"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "swap_offers_by_target" ON "swap_offers" USING gin ("desired_provinces") WHERE "swap_offers"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "swap_offers_by_serial" ON "swap_offers" USING btree ("body","specialty","serial") WHERE "swap_offers"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "swap_pairs_by_greater" ON "swap_pairs" USING btree ("greater_id");--> statement-breakpoint
+CREATE INDEX "swap_wishes_by_province" ON "swap_wishes" USING btree ("body","specialty","target","province","kind","updated_at","offer_id","uid");--> statement-breakpoint
+CREATE INDEX "swap_wishes_by_place" ON "swap_wishes" USING btree ("body","specialty","target","place","kind","updated_at","offer_id","uid");
