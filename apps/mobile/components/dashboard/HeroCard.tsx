@@ -5,6 +5,7 @@ import { specialtyName } from '@trayecto/domain/catalogue/bodies';
 import { provinceName } from '@trayecto/domain/catalogue/provinces';
 import { firstName } from '@trayecto/domain/common/text';
 import { HeroTotal } from '@/components/career/total/HeroTotal';
+import { HeroMatches } from '@/components/swaps/HeroMatches';
 import { AppText } from '@/components/ui/AppText';
 import { FigureRow } from '@/components/ui/Figures';
 import { Column } from '@/components/ui/Layout';
@@ -34,6 +35,7 @@ export function HeroCard(): ReactElement {
       </Column>
       <FigureRow>
         <HeroTotal />
+        <HeroMatches />
       </FigureRow>
     </Column>
   );

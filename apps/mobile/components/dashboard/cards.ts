@@ -5,6 +5,7 @@ import { CallsCard } from '@/components/bulletins/CallsCard';
 import { PublicationCard } from '@/components/bulletins/PublicationCard';
 import { CurrentPostCard } from '@/components/career/CurrentPostCard';
 import { ServiceCard } from '@/components/career/ServiceCard';
+import { SwapsCard } from '@/components/swaps/SwapsCard';
 
 type CardName =
   | 'currentPost'
@@ -21,6 +22,7 @@ export const CARDS: Partial<Record<CardName, ComponentType>> = {
   holidays: HolidaysCard,
   publication: PublicationCard,
   service: ServiceCard,
+  swaps: SwapsCard,
 };
 
 /** A teacher in post needs the day ahead; one who waits needs the calls. */

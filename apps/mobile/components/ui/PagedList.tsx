@@ -18,6 +18,8 @@ interface PagedListProps<Item> {
   empty: ReactElement;
   /** Shown once the last page has loaded. */
   footer?: ReactNode;
+  /** When pulling down should reload more than the list. */
+  onRefresh?: () => Promise<unknown>;
 }
 
 /** A list of cards that loads pages as it scrolls, for a `<Screen scroll={false}>`. */
@@ -28,6 +30,7 @@ export function PagedList<Item>({
   header,
   empty,
   footer,
+  onRefresh = query.refetch,
 }: PagedListProps<Item>): ReactElement {
   const { t } = useTranslation();
   const loadMore = (): void => {
@@ -41,7 +44,7 @@ export function PagedList<Item>({
         <View style={styles.item}>{renderItem(item)}</View>
       )}
       onEndReached={loadMore}
-      refreshControl={useRefreshControl(query.refetch)}
+      refreshControl={useRefreshControl(onRefresh)}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}

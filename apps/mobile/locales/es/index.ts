@@ -9,3 +9,4 @@ export { messages } from './messages';
 export { moderation } from './moderation';
 export { push } from './push';
 export { shell } from './shell';
+export { swaps } from './swaps';

@@ -1,6 +1,8 @@
 import { provinceOfMunicipality } from '@trayecto/domain/catalogue/provinces';
+import { addDays } from '@trayecto/domain/common/day';
 import type { OwnOffer, PostKind } from '@trayecto/domain/swaps/offer';
 import { fold } from '@trayecto/domain/common/text';
+import { addRecord } from '../../career/records/edit';
 import { createClock, DAY_MS } from '../../platform/clock';
 import type { Context } from '../../platform/context';
 import { saveOffer } from '../../swaps/offer/change';
@@ -21,6 +23,8 @@ interface Circle {
   postKind: PostKind;
   post: Post;
   home: string;
+  /** By the first colleague; each later one has served two more. */
+  yearsServed: number;
   colleagues: Record<string, Post>;
 }
 
@@ -31,6 +35,7 @@ const CIRCLES: Circle[] = [
     postKind: 'definitive',
     post: ['de la Vega', '18087', ['41', '11']],
     home: '41091',
+    yearsServed: 16,
     colleagues: {
       Marta: ['del Aljarafe', '41093', ['18', '29'], 'Centro tranquilo, con horario de mañana.'],
       Javier: ['de la Bahía', '11028', ['18']],
@@ -46,6 +51,7 @@ const CIRCLES: Circle[] = [
     postKind: 'substitute',
     post: ['del Río', '41091', ['14']],
     home: '14021',
+    yearsServed: 4,
     colleagues: {
       Sergio: ['de la Subbética', '14038', ['41'], 'Vacante de curso completo.'],
       Nuria: ['de los Pedroches', '14054', ['29', '23']],
@@ -102,6 +108,16 @@ async function seedCircle(ctx: Context, circle: Circle): Promise<void> {
         status: 'active',
       },
     };
+    const { uid } = await ensureSampleTeacher(ctx, colleague);
+    await addRecord(ctx.db, uid, {
+      type: 'service_period',
+      schoolName: `I.E.S. Ejemplo ${theirs[0]}`,
+      specialty: '',
+      startDate: addDays(
+        ctx.clock.today(),
+        -365 * (circle.yearsServed + 2 * offers.length)
+      ),
+    });
     const earlier = { ...ctx, clock: createClock(() => +then) };
     offers.push(await publish(earlier, colleague, theirs, { postKind }));
   }
