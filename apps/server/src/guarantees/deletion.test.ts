@@ -1,5 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
+import { notify } from '../notifications/notify';
 import { ANY_MARK, MESSAGE, OWNER_NAME } from './testing/marks';
 import { tablesHolding } from './testing/tables';
 import { fullServer } from './testing/world';
@@ -10,6 +11,7 @@ const { db } = ctx;
 async function livedIn() {
   const world = await populate();
   await ctx.jobs.drain();
+  await notify(ctx, db, [world.owner.uid], { kind: 'message', title: 'Hola' });
   // A job of the owner's that is still waiting when the account goes.
   await world.owner.post('/auth/forgot', { email: world.owner.email });
   return world;
