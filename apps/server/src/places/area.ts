@@ -4,13 +4,10 @@ import {
 } from '@trayecto/domain/catalogue/schemas';
 import { z } from '@trayecto/domain/common/zod';
 import type { Area } from '../platform/area';
-import { MUNICIPALITIES } from './municipalities';
-import { indexPlaces } from './placeIndex';
+import { placeDirectory } from './directory';
 
 export const placesArea: Area = {
-  routes(app) {
-    const search = indexPlaces(MUNICIPALITIES);
-
+  routes(app, ctx) {
     app.get(
       '/places',
       {
@@ -19,7 +16,7 @@ export const placesArea: Area = {
           response: { 200: z.object({ items: z.array(placeSchema) }) },
         },
       },
-      ({ query }) => ({ items: search(query) })
+      async ({ query }) => ({ items: (await placeDirectory(ctx)).search(query) })
     );
   },
 };

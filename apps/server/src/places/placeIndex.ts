@@ -3,12 +3,28 @@ import {
   LAUNCH_REGION,
 } from '@trayecto/domain/catalogue/provinces';
 import type { Place, PlaceQuery } from '@trayecto/domain/catalogue/schemas';
-import { keyWordsOf, variantsOf, wordsOf } from './placeNames';
+import { keyWordsOf, nameKey, variantsOf, wordsOf } from './placeNames';
 
 const MAX_RESULTS = 20;
 
+export interface IndexedPlace extends Place {
+  /** A school's name without its kind. */
+  shortName?: string;
+  /** More words that it is found by. */
+  otherWords?: string;
+}
+
+export interface PlaceIndex {
+  /** Best first. Places that tie keep the order they were given in. */
+  search(query: PlaceQuery): Place[];
+  /** The places with that very name, but for accents, dots and articles. */
+  named(name: string): Place[];
+  withCode(code: string): Place | undefined;
+}
+
 interface Entry {
   place: Place;
+  shortKey: string;
   names: string[];
   keys: string[];
   /** Every word of its name and its town's, each after a space. */
@@ -16,25 +32,28 @@ interface Entry {
   isInLaunchRegion: boolean;
 }
 
-function toEntry(place: Place): Entry {
+function toEntry({ shortName = '', otherWords = '', ...place }: IndexedPlace): Entry {
   const variants = variantsOf(place.name);
   return {
     place,
     names: variants.map(name => wordsOf(name).join(' ')),
-    keys: variants.map(name => keyWordsOf(name).join(' ')),
-    words: ` ${wordsOf(`${place.name} ${place.municipalityName}`).join(' ')}`,
+    keys: variants.map(nameKey),
+    shortKey: nameKey(shortName),
+    words: ` ${wordsOf(`${place.name} ${place.municipalityName} ${otherWords}`).join(' ')}`,
     isInLaunchRegion: findProvince(place.province)?.region === LAUNCH_REGION,
   };
 }
 
-/** Lower is better: the very name, the name but for articles, its start, the rest. */
-function nameRank({ names, keys }: Entry, name: string, key: string): number {
+/** Lower is better: the very name, the name but for articles, its start, the same without the kind. */
+function nameRank({ names, keys, shortKey }: Entry, name: string, key: string): number {
   if (names.includes(name)) return 0;
   if (keys.includes(key)) return 1;
   const starts =
     names.some(each => each.startsWith(name)) ||
     keys.some(each => each.startsWith(key));
-  return starts ? 2 : 3;
+  if (starts) return 2;
+  if (shortKey === key) return 3;
+  return shortKey.startsWith(key) ? 4 : 5;
 }
 
 function homeRank(entry: Entry, province: string | undefined): number {
@@ -42,12 +61,7 @@ function homeRank(entry: Entry, province: string | undefined): number {
   return entry.isInLaunchRegion ? 1 : 2;
 }
 
-/** Searches in memory. Places that tie keep the order they are given in. */
-export function indexPlaces(
-  places: readonly Place[]
-): (query: PlaceQuery) => Place[] {
-  const entries = places.map(toEntry);
-  return ({ q, kind, province }) => {
+function search(entries: Entry[], { q, kind, province }: PlaceQuery): Place[] {
     const keyWords = keyWordsOf(q);
     if (keyWords.length === 0) return [];
     const name = wordsOf(q).join(' ');
@@ -67,5 +81,17 @@ export function indexPlaces(
       .sort((a, b) => a.byName - b.byName || a.byHome - b.byHome)
       .slice(0, MAX_RESULTS)
       .map(({ place }) => place);
+}
+
+export function indexPlaces(places: readonly IndexedPlace[]): PlaceIndex {
+  const entries = places.map(toEntry);
+  const byCode = new Map(entries.map(({ place }) => [place.code, place]));
+  const byKey = new Map<string, Place[]>();
+  for (const { place, keys } of entries)
+    for (const key of keys) byKey.set(key, [...(byKey.get(key) ?? []), place]);
+  return {
+    search: query => search(entries, query),
+    named: name => byKey.get(nameKey(name)) ?? [],
+    withCode: code => byCode.get(code),
   };
 }

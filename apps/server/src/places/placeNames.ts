@@ -21,6 +21,11 @@ export function keyWordsOf(name: string): string[] {
   return keyWords.length > 0 ? keyWords : words;
 }
 
+/** The same for `I.E.S. La Rosaleda` and `ies rosaleda`. */
+export function nameKey(name: string): string {
+  return keyWordsOf(name).join(' ');
+}
+
 /** A bilingual name, `Alacant/Alicante`, is also each of its halves. */
 export function variantsOf(name: string): string[] {
   return name.includes('/') ? [name, ...name.split('/')] : [name];

@@ -49,7 +49,7 @@ it.each(['IES la rosaleda', 'i.e.s. rosaleda', 'rosaleda malaga'])(
         name,
       })
     );
-    expect(indexPlaces(schools)({ q })[0].name).toBe('I.E.S. La Rosaleda');
+    expect(indexPlaces(schools).search({ q })[0].name).toBe('I.E.S. La Rosaleda');
   }
 );
 

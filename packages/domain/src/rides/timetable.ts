@@ -1,0 +1,58 @@
+import { addDays, weekdayOf, type Day } from '../common/day';
+import { madridDay, madridInstant, type Time } from '../common/madrid';
+import type { Direction, Leg, Route } from './route';
+
+export type Timetable = Pick<
+  Route,
+  'direction' | 'weekdays' | 'departTime' | 'returnTime'
+>;
+
+export function legsOf(direction: Direction): Leg[] {
+  return direction === 'both' ? ['to_school', 'return'] : [direction];
+}
+
+/** When the car leaves the origin or, on the way back, the school. */
+export function departureTime(route: Timetable, leg: Leg): Time {
+  return (leg === 'return' && route.returnTime) || route.departTime;
+}
+
+export function departureOf(route: Timetable, date: Day, leg: Leg): Date {
+  return madridInstant(date, departureTime(route, leg));
+}
+
+export function runsOn(route: Timetable, date: Day, leg: Leg): boolean {
+  return (
+    route.weekdays.includes(weekdayOf(date)) &&
+    legsOf(route.direction).includes(leg)
+  );
+}
+
+export interface Departure {
+  date: Day;
+  direction: Leg;
+}
+
+/** The next `weeks` occurrences of each weekday and leg, soonest first. */
+export function nextDepartures(
+  route: Timetable,
+  now: Date,
+  weeks = 1
+): Departure[] {
+  const today = madridDay(now);
+  const legs = legsOf(route.direction);
+  const departures: Departure[] = [];
+  for (let ahead = 0; ahead <= 7 * weeks; ahead++) {
+    const date = addDays(today, ahead);
+    if (!route.weekdays.includes(weekdayOf(date))) continue;
+    for (const direction of legs)
+      if (ahead > 0 || departureOf(route, date, direction) > now)
+        departures.push({ date, direction });
+  }
+  return departures.slice(0, weeks * legs.length * route.weekdays.length);
+}
+
+/** When the car passes a stop on the way to school. */
+export function timeAtStop(departTime: Time, offsetMin: number): Time {
+  const departure = Date.parse(`2000-01-01T${departTime}Z`);
+  return new Date(departure + offsetMin * 60_000).toISOString().slice(11, 16);
+}
