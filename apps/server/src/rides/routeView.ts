@@ -10,7 +10,7 @@ import { bookings, routes, type RouteRow } from './tables';
 
 /** Null before onboarding. Show it only through `firstName`. */
 export const nameOf = (uid: Column): SQL<string | null> =>
-  sql`(select display_name from ${profiles} where ${profiles}.uid = ${sql`${uid}`})`;
+  sql`(select display_name from ${profiles} where ${profiles}.uid = ${uid})`;
 
 const { keys: _keys, words: _words, ...columns } = getTableColumns(routes);
 
