@@ -1,4 +1,5 @@
-import { CsvError, parse } from 'csv-parse/sync';
+import { CsvError } from 'csv-parse/sync';
+import { parseCsv } from '../../platform/textFiles';
 import { Unreadable, type Grid, type Row } from '../reading/grid';
 import { readLayout } from '../reading/layout';
 import { tidy } from '../reading/words';
@@ -24,14 +25,7 @@ function splitCells(text: string, delimiter: string | RegExp): string[][] {
   if (typeof delimiter !== 'string')
     return text.split(/\r\n|\n|\r/).map(line => line.trim().split(delimiter));
   try {
-    return parse(text, {
-      delimiter,
-      record_delimiter: ['\r\n', '\n', '\r'],
-      relax_column_count: true,
-      relax_quotes: true,
-      // Trimming would swallow the tabs around an empty cell.
-      trim: delimiter !== '\t',
-    });
+    return parseCsv(text, delimiter);
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw new Unreadable(

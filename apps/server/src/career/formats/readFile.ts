@@ -1,11 +1,11 @@
 import { MAX_IMPORT_ROWS } from '@trayecto/domain/career/import';
-import { decodeBuffer } from 'encoding-sniffer';
+import { decodeFile } from '../../platform/textFiles';
 import { TooLarge, Unreadable, type Grid, type Table } from '../reading/grid';
 import { readTables } from '../reading/readTables';
 import { delimitedGrid } from './delimited';
 import { parseHtml } from './dom';
 import { htmlGrids, pageTitle } from './htmlGrids';
-import { isPdf, sniffing } from './text';
+import { isPdf } from './isPdf';
 
 /** Room for titles, repeated headers and totals around the records. */
 const MAX_GRID_ROWS = 3 * MAX_IMPORT_ROWS;
@@ -36,7 +36,7 @@ async function gridsOf(bytes: Buffer): Promise<Grid[]> {
     return (await import('./xlsx')).xlsxGrids(bytes);
   if (isPdf(bytes))
     return [await (await import('./pdf/pdfGrid')).pdfGrid(bytes)];
-  const text = decodeBuffer(bytes, sniffing(bytes));
+  const text = decodeFile(bytes);
   const isPage = /^\s*<|<html[\s>]/i.test(text.slice(0, 200));
   if (!isPage) return [delimitedGrid(text)];
   if (text.split(/<tr[\s>]/i, MAX_GRID_ROWS + 1).length > MAX_GRID_ROWS)

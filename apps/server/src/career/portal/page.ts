@@ -1,8 +1,9 @@
 import { selectAll } from 'css-select';
 import type { AnyNode, Document, Element } from 'domhandler';
 import { decodeBuffer, getEncoding } from 'encoding-sniffer';
+import { sniffing } from '../../platform/textFiles';
 import { parseHtml, visibleLines } from '../formats/dom';
-import { isPdf, sniffing } from '../formats/text';
+import { isPdf } from '../formats/isPdf';
 
 export const select = (query: string, root: AnyNode): Element[] =>
   selectAll<AnyNode, Element>(query, root);
