@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { z } from '@trayecto/domain/common/zod';
 import {
@@ -12,8 +12,7 @@ import {
   SpecialtyField,
 } from '@/components/fields/CatalogueFields';
 import { ChoiceField } from '@/components/fields/ChoiceField';
-import { MunicipalityField } from '@/components/fields/MunicipalityField';
-import { PlaceField } from '@/components/fields/PlaceField';
+import { SchoolFields } from '@/components/fields/SchoolFields';
 import { TextField } from '@/components/fields/TextField';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
 
@@ -27,7 +26,6 @@ export function ProfileFields({
   municipalityName,
 }: ProfileFieldsProps): ReactElement {
   const { t } = useTranslation();
-  const [townName, setTownName] = useState(municipalityName);
   const { province, body } = form.values;
   return (
     <>
@@ -55,24 +53,15 @@ export function ProfileFields({
         }}
       />
       <SpecialtyField body={body} {...form.field('specialty')} />
-      <PlaceField
-        label={t('account.school')}
-        kind="school"
-        province={province}
-        {...form.field('schoolName')}
-        onChange={(text, school) => {
-          form.field('schoolName').onChange(text);
-          if (!school) return;
-          form.field('municipality').onChange(school.municipality);
-          setTownName(school.municipalityName);
+      <SchoolFields
+        school={{ label: t('account.school'), ...form.field('schoolName') }}
+        municipality={{
+          label: t('account.municipality'),
+          hint: t('account.municipalityHint'),
+          ...form.field('municipality'),
         }}
-      />
-      <MunicipalityField
-        label={t('account.municipality')}
-        hint={t('account.municipalityHint')}
-        name={townName}
+        municipalityName={municipalityName}
         province={province}
-        {...form.field('municipality')}
       />
     </>
   );

@@ -16,7 +16,7 @@ export interface Frame {
 /** About 20 km, so that a single point still has a scale. */
 const SMALLEST_SPAN_DEGREES = 0.2;
 
-function extentOf(values: number[]): { middle: number; span: number } {
+export function extentOf(values: number[]): { middle: number; span: number } {
   const [min, max] = [Math.min(...values), Math.max(...values)];
   return {
     middle: (min + max) / 2,

@@ -32,23 +32,28 @@ export interface Departure {
   direction: Leg;
 }
 
-/** The next `weeks` occurrences of each weekday and leg, soonest first. */
+/** The next occurrence of each weekday and leg, soonest first. */
 export function nextDepartures(
   route: Timetable,
-  now: Date,
-  weeks = 1
+  now: Date
 ): Departure[] {
   const today = madridDay(now);
   const legs = legsOf(route.direction);
   const departures: Departure[] = [];
-  for (let ahead = 0; ahead <= 7 * weeks; ahead++) {
+  for (let ahead = 0; ahead <= 7; ahead++) {
     const date = addDays(today, ahead);
     if (!route.weekdays.includes(weekdayOf(date))) continue;
     for (const direction of legs)
       if (ahead > 0 || departureOf(route, date, direction) > now)
         departures.push({ date, direction });
   }
-  return departures.slice(0, weeks * legs.length * route.weekdays.length);
+  return departures.slice(0, legs.length * route.weekdays.length);
+}
+
+/** The next day that the route runs or, with -1, the one before. */
+export function neighbourDay(route: Timetable, date: Day, step: 1 | -1): Day {
+  const day = addDays(date, step);
+  return route.weekdays.includes(weekdayOf(day)) ? day : neighbourDay(route, day, step);
 }
 
 /** When the car passes a stop on the way to school. */

@@ -1,0 +1,1 @@
+export { DrawnRouteMap as RouteMap } from './DrawnRouteMap';
