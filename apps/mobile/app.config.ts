@@ -1,6 +1,8 @@
 import type { ExpoConfig } from 'expo/config';
 
 const appId = process.env.APP_ID ?? 'app.trayecto.docentes';
+// Only Android's map needs a key. Without one it draws the provinces instead.
+const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
 
 const config: ExpoConfig = {
   name: 'Trayecto',
@@ -20,6 +22,8 @@ const config: ExpoConfig = {
     package: appId,
     // The cache holds a career and conversations: keep it out of cloud backups.
     allowBackup: false,
+    // "Near me" needs the town, not the street.
+    blockedPermissions: ['android.permission.ACCESS_FINE_LOCATION'],
     adaptiveIcon: {
       foregroundImage: './assets/mark.png',
       backgroundColor: '#1976d2',
@@ -30,6 +34,16 @@ const config: ExpoConfig = {
     ['expo-router', { asyncRoutes: { web: true, default: false } }],
     'expo-background-task',
     'expo-font',
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission:
+          'Trayecto usa tu ubicación solo para buscar rutas cerca de ti.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
     ['expo-notifications', { icon: './assets/mark.png', color: '#1976d2' }],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-web-browser',
@@ -44,7 +58,7 @@ const config: ExpoConfig = {
     ],
   ],
   experiments: { typedRoutes: true, baseUrl: '/app' },
-  extra: { apiUrl: process.env.API_URL },
+  extra: { apiUrl: process.env.API_URL, hasMapsKey: Boolean(mapsKey) },
 };
 
 export default config;

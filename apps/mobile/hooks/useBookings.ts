@@ -1,4 +1,9 @@
-import type { Booking, BookingInput, BookingState, RideRole } from '@trayecto/domain/rides/booking';
+import type {
+  Booking,
+  BookingInput,
+  BookingState,
+  RideRole,
+} from '@trayecto/domain/rides/booking';
 import { api } from '@/services/api';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { RIDES_KEY } from './useRoutes';
@@ -19,5 +24,8 @@ export function useRequestSeat(): Write<BookingInput, void> {
 }
 
 export function useChangeBooking(id: string): Write<BookingState, void> {
-  return useWrite(state => api.patch(`/bookings/${id}`, { state }), [RIDES_KEY]);
+  return useWrite(
+    state => api.patch(`/bookings/${id}`, { state }),
+    [RIDES_KEY]
+  );
 }

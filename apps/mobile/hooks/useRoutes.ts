@@ -1,6 +1,15 @@
-import { useQuery, useQueryClient, type InfiniteData, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  useQueryClient,
+  type InfiniteData,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { Page } from '@trayecto/domain/common/schemas';
-import type { Route, RouteInput, RouteSearch } from '@trayecto/domain/rides/route';
+import type {
+  Route,
+  RouteInput,
+  RouteSearch,
+} from '@trayecto/domain/rides/route';
 import { api } from '@/services/api';
 import { usePagedQuery, type PagedQuery } from './usePagedQuery';
 import { useWrite, type Write } from './useWrite';
@@ -12,11 +21,19 @@ const LISTS_KEY = [...RIDES_KEY, 'routes'];
 export type RouteFilters = Omit<RouteSearch, 'cursor' | 'limit'>;
 
 export function useRouteSearch(filters: RouteFilters): PagedQuery<Route> {
-  return usePagedQuery({ key: LISTS_KEY, url: '/routes', params: { ...filters, limit: 20 } });
+  return usePagedQuery({
+    key: LISTS_KEY,
+    url: '/routes',
+    params: { ...filters, limit: 20 },
+  });
 }
 
 export function useOwnRoutes(): PagedQuery<Route> {
-  return usePagedQuery({ key: [...LISTS_KEY, 'mine'], url: '/routes/mine', keptOffline: true });
+  return usePagedQuery({
+    key: [...LISTS_KEY, 'mine'],
+    url: '/routes/mine',
+    keptOffline: true,
+  });
 }
 
 /** Until it loads, or offline, the route is as it was last seen: check its `date`. */
@@ -29,14 +46,18 @@ export function useRoute(id: string, date?: string): UseQueryResult<Route> {
       .find(route => route.id === id);
   return useQuery({
     queryKey: [...RIDES_KEY, 'route', id, date],
-    queryFn: () => api.get<Route>(`/routes/${encodeURIComponent(id)}`, { date }),
+    queryFn: () =>
+      api.get<Route>(`/routes/${encodeURIComponent(id)}`, { date }),
     placeholderData: previous => (previous?.id === id ? previous : listed()),
   });
 }
 
 export function useSaveRoute(id?: string): Write<RouteInput, Route> {
   return useWrite(
-    input => (id ? api.put<Route>(`/routes/${id}`, input) : api.post<Route>('/routes', input)),
+    input =>
+      id
+        ? api.put<Route>(`/routes/${id}`, input)
+        : api.post<Route>('/routes', input),
     [RIDES_KEY]
   );
 }
@@ -47,5 +68,8 @@ export function useCloseRoute(id: string): Write<void, void> {
 
 // Not the route itself, whose screen would flash "not found" on its way out.
 export function useDeleteRoute(id: string): Write<void, void> {
-  return useWrite(() => api.delete(`/routes/${id}`), [LISTS_KEY, [...RIDES_KEY, 'bookings']]);
+  return useWrite(
+    () => api.delete(`/routes/${id}`),
+    [LISTS_KEY, [...RIDES_KEY, 'bookings']]
+  );
 }

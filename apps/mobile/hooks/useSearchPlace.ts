@@ -28,7 +28,8 @@ export function useSearchPlace(): SearchPlace {
 
   async function toggleNearMe(): Promise<void> {
     const mine = ++turn.current;
-    if (where.point || where.isLocating) return setWhere({ text: where.text, code: where.code });
+    if (where.point || where.isLocating)
+      return setWhere({ text: where.text, code: where.code });
     setWhere({ ...where, isLocating: true, failure: undefined });
     const position = await roughPosition();
     if (mine !== turn.current) return;
@@ -39,7 +40,9 @@ export function useSearchPlace(): SearchPlace {
     );
   }
 
-  const written = where.code ? { place: where.code } : { q: (where.text && typed) || undefined };
+  const written = where.code
+    ? { place: where.code }
+    : { q: (where.text && typed) || undefined };
   return {
     ...where,
     filters: where.point ?? written,

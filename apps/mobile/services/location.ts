@@ -17,7 +17,9 @@ export async function roughPosition(): Promise<Point | LocationFailure> {
     if (!granted) return 'refused';
     const { coords } = await Promise.race([
       Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Low }),
-      new Promise<never>((_, reject) => (timer = setTimeout(reject, TIMEOUT_MS))),
+      new Promise<never>(
+        (_, reject) => (timer = setTimeout(reject, TIMEOUT_MS))
+      ),
     ]);
     return { lat: blur(coords.latitude), lng: blur(coords.longitude) };
   } catch {

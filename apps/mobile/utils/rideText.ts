@@ -12,14 +12,17 @@ export const dotted = (...parts: (string | null)[]): string =>
   parts.filter(Boolean).join(' · ');
 
 /** `Lun 18 ene` */
-export const shortDay = (day: Day): string => capitalise(formatDay(day, 'EEE d MMM'));
+export const shortDay = (day: Day): string =>
+  capitalise(formatDay(day, 'EEE d MMM'));
 
 /** `Ida 07:30` */
 export const legAt = (leg: Leg, time: string): string =>
   `${t(`rides.direction.${leg}`)} ${time}`;
 
 export const timesOf = (route: Route): string =>
-  dotted(...legsOf(route.direction).map(leg => legAt(leg, departureTime(route, leg))));
+  dotted(
+    ...legsOf(route.direction).map(leg => legAt(leg, departureTime(route, leg)))
+  );
 
 export function weekdaysOf({ weekdays }: Route): string {
   if (weekdays.length === WEEKDAYS.length) return t('rides.everyWeekday');
@@ -29,23 +32,35 @@ export function weekdaysOf({ weekdays }: Route): string {
 }
 
 export const costOf = ({ costPerTrip }: Route): string =>
-  costPerTrip === 0 ? t('rides.noCost') : t('rides.cost', { euros: formatEuros(costPerTrip) });
+  costPerTrip === 0
+    ? t('rides.noCost')
+    : t('rides.cost', { euros: formatEuros(costPerTrip) });
 
-export const destinationOf = ({ schoolName, municipalityName }: Route): string =>
+export const destinationOf = ({
+  schoolName,
+  municipalityName,
+}: Route): string =>
   municipalityName && !schoolName.includes(municipalityName)
     ? `${schoolName} (${municipalityName})`
     : schoolName;
 
 export function originOf({ originLabel: origin, stops }: Route): string {
-  const others = stops.map(stop => stop.label).filter(label => label !== origin);
+  const others = stops
+    .map(stop => stop.label)
+    .filter(label => label !== origin);
   return others.length > 0
     ? t('rides.via', { origin, stops: others.join(', ') })
     : t('rides.from', { origin });
 }
 
-export function journeyOf({ schoolName, stopLabel, direction }: Booking): string {
+export function journeyOf({
+  schoolName,
+  stopLabel,
+  direction,
+}: Booking): string {
   if (!schoolName) return t('rides.route.deleted');
   const stop = stopLabel ?? t('rides.booking.stopGone');
-  const [from, to] = direction === 'return' ? [schoolName, stop] : [stop, schoolName];
+  const [from, to] =
+    direction === 'return' ? [schoolName, stop] : [stop, schoolName];
   return t('rides.booking.journey', { from, to });
 }

@@ -27,12 +27,15 @@ import { platformArea } from './platform/platformArea';
 import { swapsArea } from './swaps/area';
 import { reportableOffer } from './swaps/offer/withdraw';
 import { swapSubject } from './swaps/subject';
+import { ridesArea } from './rides/area';
+import { routeSubject } from './rides/subject';
 
 // prettier-ignore
 export const AREAS: Area[] = [
   platformArea,
   legalArea,
   placesArea,
+  ridesArea,
   bulletinsArea,
   careerArea,
   swapsArea,
@@ -40,6 +43,7 @@ export const AREAS: Area[] = [
   notificationsArea,
   messagesArea({
     swap: swapSubject,
+    route: routeSubject,
   }),
 ];
 

@@ -4,6 +4,7 @@ import { program } from 'commander';
 import { checkPageCommand } from './cli/checkPage';
 import { deleteAccountCommand } from './cli/deleteAccount';
 import { grantEditorCommand } from './cli/grantEditor';
+import { importSchoolsCommand } from './cli/importSchools';
 import { reinstateCommand } from './cli/reinstate';
 import { resetPasswordCommand } from './cli/resetPassword';
 import { serveCommand } from './cli/serve';
@@ -21,6 +22,7 @@ program
   )
   .addCommand(startCommand)
   .addCommand(serveCommand)
+  .addCommand(importSchoolsCommand)
   .addCommand(resetPasswordCommand)
   .addCommand(reinstateCommand)
   .addCommand(deleteAccountCommand)

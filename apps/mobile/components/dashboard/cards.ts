@@ -6,6 +6,7 @@ import { PublicationCard } from '@/components/bulletins/PublicationCard';
 import { CurrentPostCard } from '@/components/career/CurrentPostCard';
 import { ServiceCard } from '@/components/career/ServiceCard';
 import { SwapsCard } from '@/components/swaps/SwapsCard';
+import { TodaysRidesCard } from '@/components/rides/TodaysRidesCard';
 
 type CardName =
   | 'currentPost'
@@ -21,6 +22,7 @@ export const CARDS: Partial<Record<CardName, ComponentType>> = {
   currentPost: CurrentPostCard,
   holidays: HolidaysCard,
   publication: PublicationCard,
+  rides: TodaysRidesCard,
   service: ServiceCard,
   swaps: SwapsCard,
 };

@@ -15,7 +15,12 @@ interface SchoolFieldsProps {
 }
 
 /** A school and its town. Picking the school fills in the town; both can be typed. */
-export function SchoolFields({ school, municipality, municipalityName, province }: SchoolFieldsProps): ReactElement {
+export function SchoolFields({
+  school,
+  municipality,
+  municipalityName,
+  province,
+}: SchoolFieldsProps): ReactElement {
   const [townName, setTownName] = useState(municipalityName);
   return (
     <>
@@ -30,7 +35,11 @@ export function SchoolFields({ school, municipality, municipalityName, province 
           setTownName(place.municipalityName);
         }}
       />
-      <MunicipalityField {...municipality} name={townName} province={province} />
+      <MunicipalityField
+        {...municipality}
+        name={townName}
+        province={province}
+      />
     </>
   );
 }

@@ -7,7 +7,13 @@ import { Row } from '@/components/ui/Layout';
 import { useChangeBooking } from '@/hooks/useBookings';
 import { confirm } from '@/services/feedback';
 
-export function BookingActions({ booking, role }: { booking: Booking; role: RideRole }): ReactElement | null {
+export function BookingActions({
+  booking,
+  role,
+}: {
+  booking: Booking;
+  role: RideRole;
+}): ReactElement | null {
   const { t } = useTranslation();
   const change = useChangeBooking(booking.id);
   if (allowedStates(booking, role, new Date()).length === 0) return null;
@@ -28,11 +34,25 @@ export function BookingActions({ booking, role }: { booking: Booking; role: Ride
     <Row wrap>
       {role === 'driver' ? (
         <>
-          <Button {...write} label={t('rides.booking.accept')} onPress={() => change.run('accepted')} />
-          <Button {...write} kind="outlined" label={t('rides.booking.decline')} onPress={() => change.run('declined')} />
+          <Button
+            {...write}
+            label={t('rides.booking.accept')}
+            onPress={() => change.run('accepted')}
+          />
+          <Button
+            {...write}
+            kind="outlined"
+            label={t('rides.booking.decline')}
+            onPress={() => change.run('declined')}
+          />
         </>
       ) : (
-        <Button {...write} kind="outlined" label={t('rides.booking.cancel')} onPress={cancel} />
+        <Button
+          {...write}
+          kind="outlined"
+          label={t('rides.booking.cancel')}
+          onPress={cancel}
+        />
       )}
     </Row>
   );

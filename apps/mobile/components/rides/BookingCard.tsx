@@ -29,7 +29,10 @@ export function BookingCard({ booking, role }: BookingCardProps): ReactElement {
   return (
     <Card>
       <Row>
-        <Touchable onPress={routeId ? openRoute(routeId) : undefined} style={layout.fill}>
+        <Touchable
+          onPress={routeId ? openRoute(routeId) : undefined}
+          style={layout.fill}
+        >
           <Column gap="xs">
             <AppText variant="strong">
               {dotted(shortDay(date), legAt(direction, booking.pickupTime))}

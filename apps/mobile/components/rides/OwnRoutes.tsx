@@ -8,7 +8,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { destinationOf, timesOf, weekdaysOf } from '@/utils/rideText';
 
-export function OwnRoutes({ query }: { query: PagedQuery<Route> }): ReactElement {
+export function OwnRoutes({
+  query,
+}: {
+  query: PagedQuery<Route>;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <ListGroup>
@@ -17,11 +21,23 @@ export function OwnRoutes({ query }: { query: PagedQuery<Route> }): ReactElement
           key={route.id}
           title={destinationOf(route)}
           description={`${weekdaysOf(route)}\n${timesOf(route)}`}
-          trailing={route.status === 'open' ? undefined : <Badge tone="muted" label={t(`rides.status.${route.status}`)} />}
-          onPress={() => router.push({ pathname: '/rides/[id]', params: { id: route.id } })}
+          trailing={
+            route.status === 'open' ? undefined : (
+              <Badge tone="muted" label={t(`rides.status.${route.status}`)} />
+            )
+          }
+          onPress={() =>
+            router.push({ pathname: '/rides/[id]', params: { id: route.id } })
+          }
         />
       ))}
-      {query.hasNextPage && <ListRow title={t('common.loadMore')} onPress={() => query.fetchNextPage()} needsNetwork />}
+      {query.hasNextPage && (
+        <ListRow
+          title={t('common.loadMore')}
+          onPress={() => query.fetchNextPage()}
+          needsNetwork
+        />
+      )}
     </ListGroup>
   );
 }

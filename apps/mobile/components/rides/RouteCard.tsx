@@ -22,7 +22,11 @@ export function RouteCard({ route, direction }: RouteCardProps): ReactElement {
       <RouteHeadline route={route} />
       <Column gap="xs">
         <AppText variant="label">{capitalise(formatWeekday(date))}</AppText>
-        <TripBadges trips={trips.filter(trip => !direction || trip.direction === direction)} />
+        <TripBadges
+          trips={trips.filter(
+            trip => !direction || trip.direction === direction
+          )}
+        />
       </Column>
     </Card>
   );

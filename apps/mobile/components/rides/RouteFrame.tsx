@@ -21,7 +21,11 @@ export function RouteFrame({ query, children }: RouteFrameProps): ReactElement {
   return (
     <Screen title={t('rides.route.title')}>
       {isGone ? (
-        <EmptyState icon="car-off" title={t('rides.route.gone')} message={t('rides.route.goneMessage')} />
+        <EmptyState
+          icon="car-off"
+          title={t('rides.route.gone')}
+          message={t('rides.route.goneMessage')}
+        />
       ) : (
         <QueryPlaceholder query={query} />
       )}

@@ -18,7 +18,11 @@ interface SearchFieldsProps {
   onTripChange: (trip: TripQuery) => void;
 }
 
-export function SearchFields({ where, trip, onTripChange }: SearchFieldsProps): ReactElement {
+export function SearchFields({
+  where,
+  trip,
+  onTripChange,
+}: SearchFieldsProps): ReactElement {
   const { t } = useTranslation();
   return (
     <>
@@ -45,8 +49,12 @@ export function SearchFields({ where, trip, onTripChange }: SearchFieldsProps): 
           onPress={where.toggleNearMe}
         />
       </Row>
-      {where.isLocating && <ActivityIndicator aria-label={t('common.loading')} />}
-      <FieldError message={where.failure && t(`rides.search.${where.failure}`)} />
+      {where.isLocating && (
+        <ActivityIndicator aria-label={t('common.loading')} />
+      )}
+      <FieldError
+        message={where.failure && t(`rides.search.${where.failure}`)}
+      />
       {where.point && (
         <AppText variant="small" tone="muted">
           {t('rides.search.nearHint')}
@@ -56,7 +64,10 @@ export function SearchFields({ where, trip, onTripChange }: SearchFieldsProps): 
         label={t('rides.directionLabel')}
         options={[
           { value: undefined, label: t('rides.search.anyDirection') },
-          ...legSchema.options.map(value => ({ value, label: t(`rides.direction.${value}`) })),
+          ...legSchema.options.map(value => ({
+            value,
+            label: t(`rides.direction.${value}`),
+          })),
         ]}
         value={trip.direction}
         onChange={direction => onTripChange({ ...trip, direction })}

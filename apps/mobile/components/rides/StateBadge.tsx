@@ -14,5 +14,7 @@ const TONES: Record<BookingState, Tone> = {
 
 export function StateBadge({ state }: { state: BookingState }): ReactElement {
   const { t } = useTranslation();
-  return <Badge tone={TONES[state]} label={t(`rides.booking.state.${state}`)} />;
+  return (
+    <Badge tone={TONES[state]} label={t(`rides.booking.state.${state}`)} />
+  );
 }

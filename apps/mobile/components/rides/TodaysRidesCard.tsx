@@ -27,25 +27,51 @@ export function TodaysRidesCard(): ReactElement {
   const openInbox = (): void => router.push('/rides/mine');
 
   return (
-    <Card icon="car" title={t('rides.today.title')} onPress={() => router.push('/rides')}>
-      {missing && <QueryPlaceholder query={missing} skeleton={<AppText tone="muted">{t('common.loading')}</AppText>} />}
-      {!missing && rides.length === 0 && <AppText tone="muted">{t('rides.today.none')}</AppText>}
+    <Card
+      icon="car"
+      title={t('rides.today.title')}
+      onPress={() => router.push('/rides')}
+    >
+      {missing && (
+        <QueryPlaceholder
+          query={missing}
+          skeleton={<AppText tone="muted">{t('common.loading')}</AppText>}
+        />
+      )}
+      {!missing && rides.length === 0 && (
+        <AppText tone="muted">{t('rides.today.none')}</AppText>
+      )}
       {rides.map(ride =>
         'booking' in ride ? (
-          <Block key={ride.booking.id} title={legAt(ride.direction, ride.time)} onPress={() => router.push('/rides/bookings')}>
+          <Block
+            key={ride.booking.id}
+            title={legAt(ride.direction, ride.time)}
+            onPress={() => router.push('/rides/bookings')}
+          >
             <AppText variant="small">{journeyOf(ride.booking)}</AppText>
             <Row>
               <StateBadge state={ride.booking.state} />
             </Row>
           </Block>
         ) : (
-          <Block key={ride.route.id + ride.direction} title={legAt(ride.direction, ride.time)} onPress={openInbox}>
-            {dotted(destinationOf(ride.route), t('rides.today.passengers', { count: ride.passengers }))}
+          <Block
+            key={ride.route.id + ride.direction}
+            title={legAt(ride.direction, ride.time)}
+            onPress={openInbox}
+          >
+            {dotted(
+              destinationOf(ride.route),
+              t('rides.today.passengers', { count: ride.passengers })
+            )}
           </Block>
         )
       )}
       {received.data?.some(booking => booking.state === 'pending') && (
-        <Block tone="warning" title={t('rides.today.requests')} onPress={openInbox} />
+        <Block
+          tone="warning"
+          title={t('rides.today.requests')}
+          onPress={openInbox}
+        />
       )}
     </Card>
   );

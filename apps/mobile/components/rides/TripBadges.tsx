@@ -14,7 +14,10 @@ export function TripBadges({ trips }: { trips: Trip[] }): ReactElement {
         <Badge
           key={direction}
           tone={count > 0 ? 'success' : 'danger'}
-          label={dotted(legAt(direction, time), t('rides.freeSeats', { count }))}
+          label={dotted(
+            legAt(direction, time),
+            t('rides.freeSeats', { count })
+          )}
         />
       ))}
     </Row>

@@ -8,5 +8,6 @@ export { legal } from './legal';
 export { messages } from './messages';
 export { moderation } from './moderation';
 export { push } from './push';
+export { rides } from './rides';
 export { shell } from './shell';
 export { swaps } from './swaps';

@@ -25,11 +25,13 @@ export const rides = {
     nearMe: 'Cerca de mí',
     nearHint: 'Rutas que pasan a unos 10 km de ti o menos.',
     refused: 'Sin permiso de ubicación. Escribe un lugar para buscar.',
-    unavailable: 'No se ha podido obtener tu ubicación. Escribe un lugar para buscar.',
+    unavailable:
+      'No se ha podido obtener tu ubicación. Escribe un lugar para buscar.',
     date: 'Día (opcional)',
     anyDirection: 'Todos',
     empty: 'No hay rutas para esta búsqueda',
-    emptyMessage: 'Prueba con otro día de lunes a viernes o con un municipio cercano. Si conduces, publica la tuya.',
+    emptyMessage:
+      'Prueba con otro día de lunes a viernes o con un municipio cercano. Si conduces, publica la tuya.',
   },
 
   route: {
@@ -52,11 +54,13 @@ export const rides = {
     edit: 'Editar ruta',
     close: 'Cerrar ruta',
     closeTitle: '¿Cerrar la ruta?',
-    closeMessage: 'Se cancelarán sus reservas y avisaremos a tus pasajeros. No podrás volver a abrirla.',
+    closeMessage:
+      'Se cancelarán sus reservas y avisaremos a tus pasajeros. No podrás volver a abrirla.',
     closed: 'Ruta cerrada',
     delete: 'Eliminar ruta',
     deleteTitle: '¿Eliminar la ruta?',
-    deleteMessage: 'Dejará de aparecer y se cancelarán las solicitudes sin responder.',
+    deleteMessage:
+      'Dejará de aparecer y se cancelarán las solicitudes sin responder.',
     deleteRefused: 'No se puede eliminar',
     deleted: 'Ruta eliminada',
   },
@@ -92,10 +96,12 @@ export const rides = {
   mine: {
     title: 'Mis rutas',
     empty: 'Aún no has publicado ninguna ruta',
-    emptyMessage: 'Si vas en coche a tu centro, ofrece las plazas libres y comparte gastos.',
+    emptyMessage:
+      'Si vas en coche a tu centro, ofrece las plazas libres y comparte gastos.',
     inbox: 'Solicitudes y pasajeros',
     emptyInbox: 'Nadie ha pedido plaza todavía',
-    emptyInboxMessage: 'Cuando alguien la pida, podrás aceptarla o rechazarla aquí.',
+    emptyInboxMessage:
+      'Cuando alguien la pida, podrás aceptarla o rechazarla aquí.',
   },
 
   booking: {
@@ -115,7 +121,8 @@ export const rides = {
     decline: 'Rechazar',
     cancel: 'Cancelar reserva',
     cancelTitle: '¿Cancelar la reserva?',
-    cancelMessage: 'Avisaremos a {{name}}. Si tienes más reservas, como la de vuelta, se mantienen.',
+    cancelMessage:
+      'Avisaremos a {{name}}. Si tienes más reservas, como la de vuelta, se mantienen.',
     keep: 'Mantenerla',
   },
 

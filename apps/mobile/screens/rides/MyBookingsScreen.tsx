@@ -15,10 +15,19 @@ export default function MyBookingsScreen(): ReactElement {
       <PagedList
         query={useBookings('passenger')}
         keyOf={booking => booking.id}
-        renderItem={booking => <BookingCard booking={booking} role="passenger" />}
+        renderItem={booking => (
+          <BookingCard booking={booking} role="passenger" />
+        )}
         empty={
-          <EmptyState icon="seat-passenger" title={t('rides.booking.empty')} message={t('rides.booking.emptyMessage')}>
-            <Button label={t('rides.find')} onPress={() => router.dismissTo('/rides')} />
+          <EmptyState
+            icon="seat-passenger"
+            title={t('rides.booking.empty')}
+            message={t('rides.booking.emptyMessage')}
+          >
+            <Button
+              label={t('rides.find')}
+              onPress={() => router.dismissTo('/rides')}
+            />
           </EmptyState>
         }
       />

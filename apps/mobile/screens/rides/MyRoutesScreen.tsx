@@ -21,24 +21,44 @@ export default function MyRoutesScreen(): ReactElement {
     <Screen
       title={t('rides.mine.title')}
       scroll={!hasRoutes}
-      footer={<Button icon="plus" label={t('rides.publish')} onPress={() => router.push('/rides/edit')} />}
+      footer={
+        <Button
+          icon="plus"
+          label={t('rides.publish')}
+          onPress={() => router.push('/rides/edit')}
+        />
+      }
     >
       {hasRoutes ? (
         <PagedList
           query={inbox}
           keyOf={booking => booking.id}
-          renderItem={booking => <BookingCard booking={booking} role="driver" />}
+          renderItem={booking => (
+            <BookingCard booking={booking} role="driver" />
+          )}
           header={
             <>
               <OwnRoutes query={routes} />
               <SectionTitle>{t('rides.mine.inbox')}</SectionTitle>
             </>
           }
-          empty={<EmptyState icon="inbox-outline" title={t('rides.mine.emptyInbox')} message={t('rides.mine.emptyInboxMessage')} />}
+          empty={
+            <EmptyState
+              icon="inbox-outline"
+              title={t('rides.mine.emptyInbox')}
+              message={t('rides.mine.emptyInboxMessage')}
+            />
+          }
         />
       ) : (
         <QueryView query={routes}>
-          {() => <EmptyState icon="steering" title={t('rides.mine.empty')} message={t('rides.mine.emptyMessage')} />}
+          {() => (
+            <EmptyState
+              icon="steering"
+              title={t('rides.mine.empty')}
+              message={t('rides.mine.emptyMessage')}
+            />
+          )}
         </QueryView>
       )}
     </Screen>

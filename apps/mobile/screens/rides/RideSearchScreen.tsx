@@ -26,15 +26,27 @@ export default function RideSearchScreen(): ReactElement {
       <PagedList
         query={routes}
         keyOf={route => route.id}
-        renderItem={route => <RouteCard route={route} direction={trip.direction} />}
+        renderItem={route => (
+          <RouteCard route={route} direction={trip.direction} />
+        )}
         header={
           <>
             <Row>
               <Column fill>
-                <Button kind="outlined" icon="seat-passenger" label={t('rides.booking.title')} onPress={() => router.push('/rides/bookings')} />
+                <Button
+                  kind="outlined"
+                  icon="seat-passenger"
+                  label={t('rides.booking.title')}
+                  onPress={() => router.push('/rides/bookings')}
+                />
               </Column>
               <Column fill>
-                <Button kind="outlined" icon="steering" label={t('rides.mine.title')} onPress={() => router.push('/rides/mine')} />
+                <Button
+                  kind="outlined"
+                  icon="steering"
+                  label={t('rides.mine.title')}
+                  onPress={() => router.push('/rides/mine')}
+                />
               </Column>
             </Row>
             <SearchFields where={where} trip={trip} onTripChange={setTrip} />
@@ -42,8 +54,15 @@ export default function RideSearchScreen(): ReactElement {
           </>
         }
         empty={
-          <EmptyState icon="car" title={t('rides.search.empty')} message={t('rides.search.emptyMessage')}>
-            <Button label={t('rides.publish')} onPress={() => router.push('/rides/edit')} />
+          <EmptyState
+            icon="car"
+            title={t('rides.search.empty')}
+            message={t('rides.search.emptyMessage')}
+          >
+            <Button
+              label={t('rides.publish')}
+              onPress={() => router.push('/rides/edit')}
+            />
           </EmptyState>
         }
       />

@@ -5,7 +5,11 @@ import { RouteFrame } from '@/components/rides/RouteFrame';
 import { useRoute } from '@/hooks/useRoutes';
 
 function ExistingRoute({ id }: { id: string }): ReactElement {
-  return <RouteFrame query={useRoute(id)}>{route => <RouteForm route={route} />}</RouteFrame>;
+  return (
+    <RouteFrame query={useRoute(id)}>
+      {route => <RouteForm route={route} />}
+    </RouteFrame>
+  );
 }
 
 // One route both creates and edits, so that the web loads the drag libraries only here.

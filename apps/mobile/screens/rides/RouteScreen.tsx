@@ -24,7 +24,11 @@ export default function RouteScreen(): ReactElement {
           onDateChange: setDate,
           onRefresh: () => client.invalidateQueries({ queryKey: RIDES_KEY }),
         };
-        return route.driverUid === uid ? <DriverView {...view} /> : <PassengerView {...view} wanted={asked?.direction} />;
+        return route.driverUid === uid ? (
+          <DriverView {...view} />
+        ) : (
+          <PassengerView {...view} wanted={asked?.direction} />
+        );
       }}
     </RouteFrame>
   );

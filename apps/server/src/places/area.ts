@@ -16,7 +16,9 @@ export const placesArea: Area = {
           response: { 200: z.object({ items: z.array(placeSchema) }) },
         },
       },
-      async ({ query }) => ({ items: (await placeDirectory(ctx)).search(query) })
+      async ({ query }) => ({
+        items: (await placeDirectory(ctx)).search(query),
+      })
     );
   },
 };

@@ -18,11 +18,16 @@ const directory = await placeDirectory(ctx);
 it('loads the 2024/25 directory whole', () => {
   expect(saved.added).toBe(4629);
   expect(schools.filter(school => !school.name)).toHaveLength(25);
-  expect(schools.filter(school => school.lat === null)).toMatchObject([{ code: '14010592' }]);
+  expect(schools.filter(school => school.lat === null)).toMatchObject([
+    { code: '14010592' },
+  ]);
 });
 
 it('reads it the same in Windows-1252', () => {
-  const resaved = iconv.encode(bytes.toString().replace('\ufeff', ''), 'windows-1252');
+  const resaved = iconv.encode(
+    bytes.toString().replace('\ufeff', ''),
+    'windows-1252'
+  );
   expect(readSchools(Buffer.from(resaved)).schools).toEqual(schools);
 });
 

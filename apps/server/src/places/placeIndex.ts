@@ -32,7 +32,11 @@ interface Entry {
   isInLaunchRegion: boolean;
 }
 
-function toEntry({ shortName = '', otherWords = '', ...place }: IndexedPlace): Entry {
+function toEntry({
+  shortName = '',
+  otherWords = '',
+  ...place
+}: IndexedPlace): Entry {
   const variants = variantsOf(place.name);
   return {
     place,
@@ -45,7 +49,11 @@ function toEntry({ shortName = '', otherWords = '', ...place }: IndexedPlace): E
 }
 
 /** Lower is better: the very name, the name but for articles, its start, the same without the kind. */
-function nameRank({ names, keys, shortKey }: Entry, name: string, key: string): number {
+function nameRank(
+  { names, keys, shortKey }: Entry,
+  name: string,
+  key: string
+): number {
   if (names.includes(name)) return 0;
   if (keys.includes(key)) return 1;
   const starts =
@@ -62,25 +70,25 @@ function homeRank(entry: Entry, province: string | undefined): number {
 }
 
 function search(entries: Entry[], { q, kind, province }: PlaceQuery): Place[] {
-    const keyWords = keyWordsOf(q);
-    if (keyWords.length === 0) return [];
-    const name = wordsOf(q).join(' ');
-    const key = keyWords.join(' ');
-    const starts = keyWords.map(word => ` ${word}`);
-    return entries
-      .filter(
-        ({ words, place }) =>
-          starts.every(start => words.includes(start)) &&
-          (!kind || place.kind === kind)
-      )
-      .map(entry => ({
-        place: entry.place,
-        byName: nameRank(entry, name, key),
-        byHome: homeRank(entry, province),
-      }))
-      .sort((a, b) => a.byName - b.byName || a.byHome - b.byHome)
-      .slice(0, MAX_RESULTS)
-      .map(({ place }) => place);
+  const keyWords = keyWordsOf(q);
+  if (keyWords.length === 0) return [];
+  const name = wordsOf(q).join(' ');
+  const key = keyWords.join(' ');
+  const starts = keyWords.map(word => ` ${word}`);
+  return entries
+    .filter(
+      ({ words, place }) =>
+        starts.every(start => words.includes(start)) &&
+        (!kind || place.kind === kind)
+    )
+    .map(entry => ({
+      place: entry.place,
+      byName: nameRank(entry, name, key),
+      byHome: homeRank(entry, province),
+    }))
+    .sort((a, b) => a.byName - b.byName || a.byHome - b.byHome)
+    .slice(0, MAX_RESULTS)
+    .map(({ place }) => place);
 }
 
 export function indexPlaces(places: readonly IndexedPlace[]): PlaceIndex {

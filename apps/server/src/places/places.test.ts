@@ -49,7 +49,9 @@ it.each(['IES la rosaleda', 'i.e.s. rosaleda', 'rosaleda malaga'])(
         name,
       })
     );
-    expect(indexPlaces(schools).search({ q })[0].name).toBe('I.E.S. La Rosaleda');
+    expect(indexPlaces(schools).search({ q })[0].name).toBe(
+      'I.E.S. La Rosaleda'
+    );
   }
 );
 

@@ -1,4 +1,10 @@
-import { doublePrecision, index, pgTable, serial, text } from 'drizzle-orm/pg-core';
+import {
+  doublePrecision,
+  index,
+  pgTable,
+  serial,
+  text,
+} from 'drizzle-orm/pg-core';
 
 export const schools = pgTable(
   'schools',

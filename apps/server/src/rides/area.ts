@@ -16,6 +16,8 @@ export const ridesArea: Area = {
   suspend: (ctx, tx, uid) => withdrawTeacher({ ...ctx, db: tx }, uid),
   export: async (ctx, uid) => ({
     routes: (await listOwnRoutes(ctx, uid, EVERYTHING)).items,
-    bookings: (await listBookings(ctx, uid, { ...EVERYTHING, role: 'passenger' })).items,
+    bookings: (
+      await listBookings(ctx, uid, { ...EVERYTHING, role: 'passenger' })
+    ).items,
   }),
 };

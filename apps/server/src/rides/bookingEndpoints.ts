@@ -1,5 +1,11 @@
 import { pageOf } from '@trayecto/domain/common/schemas';
-import { bookingChangeSchema, bookingInputSchema, bookingQuerySchema, bookingSchema, requestedBookingSchema } from '@trayecto/domain/rides/booking';
+import {
+  bookingChangeSchema,
+  bookingInputSchema,
+  bookingQuerySchema,
+  bookingSchema,
+  requestedBookingSchema,
+} from '@trayecto/domain/rides/booking';
 import type { App } from '../platform/area';
 import type { Context } from '../platform/context';
 import { idParams } from '../platform/http/schemas';
@@ -12,13 +18,23 @@ import { requestSeat } from './requestSeat';
 export function bookingEndpoints(app: App, ctx: Context): void {
   app.get(
     '/bookings',
-    { schema: { querystring: bookingQuerySchema, response: { 200: pageOf(bookingSchema) } } },
+    {
+      schema: {
+        querystring: bookingQuerySchema,
+        response: { 200: pageOf(bookingSchema) },
+      },
+    },
     ({ teacher, query }) => listBookings(ctx, teacher.uid, query)
   );
 
   app.post(
     '/bookings',
-    { schema: { body: bookingInputSchema, response: { 201: requestedBookingSchema } } },
+    {
+      schema: {
+        body: bookingInputSchema,
+        response: { 201: requestedBookingSchema },
+      },
+    },
     async ({ teacher, body }, reply) => {
       await enforceLimit(ctx, SEAT_REQUESTS, teacher.uid);
       const ids = await requestSeat(ctx, teacher.uid, body);
@@ -31,7 +47,13 @@ export function bookingEndpoints(app: App, ctx: Context): void {
 
   app.patch(
     '/bookings/:id',
-    { schema: { params: idParams, body: bookingChangeSchema, response: { 200: bookingSchema } } },
+    {
+      schema: {
+        params: idParams,
+        body: bookingChangeSchema,
+        response: { 200: bookingSchema },
+      },
+    },
     async ({ teacher, params, body }) => {
       await changeBooking(ctx, teacher.uid, params.id, body.state);
       return getBooking(ctx, params.id);

@@ -14,10 +14,18 @@ describe('asking for a seat', () => {
     const { driver, accepted } = await ride();
     const { passenger, id } = await accepted();
     expect(await driver.getAll('/bookings?role=driver')).toMatchObject([
-      { id, state: 'accepted', passengerName: 'Pablo', stopLabel: 'Dúrcal', pickupTime: '07:55' },
+      {
+        id,
+        state: 'accepted',
+        passengerName: 'Pablo',
+        stopLabel: 'Dúrcal',
+        pickupTime: '07:55',
+      },
     ]);
     await passenger.patch(`/bookings/${id}`, { state: 'cancelled' });
-    expect(await noticesOf(passenger)).toEqual(['booking_answer: Tienes plaza para la ida del 18/1']);
+    expect(await noticesOf(passenger)).toEqual([
+      'booking_answer: Tienes plaza para la ida del 18/1',
+    ]);
     expect(await noticesOf(driver)).toEqual([
       'booking_cancelled: Han cancelado una reserva para la ida del 18/1',
       'booking_request: Te piden plaza para la ida del 18/1',
@@ -33,16 +41,19 @@ describe('asking for a seat', () => {
   ])('refuses %j with its reason', async (trip, field, reason) => {
     const { ask } = await ride({ direction: 'to_school', weekdays: [1, 2] });
     expect(await ask(await teacher(), trip)).toMatchObject(
-      refusal(400, 'INVALID', { field, message: expect.stringContaining(reason) })
+      refusal(400, 'INVALID', {
+        field,
+        message: expect.stringContaining(reason),
+      })
     );
   });
 
   it("refuses one's own route, another route's stop and a route that is not there", async () => {
     const [{ driver, ask }, other] = [await ride(), await ride()];
     expect(await ask(driver)).toMatchObject(refusal(409, 'OWN_ROUTE'));
-    expect(await ask(other.driver, { stopId: other.route.stops[0].id })).toMatchObject(
-      refusal(400, 'INVALID', { field: 'stopId' })
-    );
+    expect(
+      await ask(other.driver, { stopId: other.route.stops[0].id })
+    ).toMatchObject(refusal(400, 'INVALID', { field: 'stopId' }));
     for (const routeId of [randomUUID(), 'ninguna'])
       expect((await ask(other.driver, { routeId })).status).toBe(404);
   });
@@ -52,9 +63,12 @@ describe('asking for a seat', () => {
     async state => {
       const [early, late] = [await ride(), await ride({ departTime: '08:30' })];
       const { passenger, id } = await early.pending();
-      expect(await late.ask(passenger)).toMatchObject(refusal(409, 'DUPLICATE'));
+      expect(await late.ask(passenger)).toMatchObject(
+        refusal(409, 'DUPLICATE')
+      );
       if (state === 'declined') await early.answer(id, state);
-      if (state === 'cancelled') await passenger.patch(`/bookings/${id}`, { state });
+      if (state === 'cancelled')
+        await passenger.patch(`/bookings/${id}`, { state });
       if (state === 'expired') clock.set(`${MONDAY}T07:00:00Z`);
       expect((await late.ask(passenger)).status).toBe(201);
       expect(await statesOf(passenger)).toEqual([state, 'pending']);
@@ -66,12 +80,18 @@ describe('asking for a seat', () => {
     const [ana, eva] = [await teacher(), await teacher()];
     expect((await ask(ana, { direction: 'both' })).body).toMatchObject({
       direction: 'to_school',
-      returnBooking: { direction: 'return', state: 'pending', pickupTime: '14:45' },
+      returnBooking: {
+        direction: 'return',
+        state: 'pending',
+        pickupTime: '14:45',
+      },
     });
     expect(await noticesOf(driver)).toHaveLength(1);
     await accepted({ direction: 'return' });
     expect(await ask(eva, { direction: 'both' })).toMatchObject(
-      refusal(409, 'NO_SEATS', { message: 'No quedan plazas para la vuelta del 18/1.' })
+      refusal(409, 'NO_SEATS', {
+        message: 'No quedan plazas para la vuelta del 18/1.',
+      })
     );
     expect(await statesOf(eva)).toEqual([]);
   });
@@ -82,8 +102,12 @@ describe('a booking', () => {
     const { pending, answer } = await ride();
     const { passenger, id } = await pending();
     const url = `/bookings/${id}`;
-    expect((await (await teacher()).patch(url, { state: 'cancelled' })).status).toBe(404);
-    expect(await passenger.patch(url, { state: 'accepted' })).toMatchObject(BAD_TRANSITION);
+    expect(
+      (await (await teacher()).patch(url, { state: 'cancelled' })).status
+    ).toBe(404);
+    expect(await passenger.patch(url, { state: 'accepted' })).toMatchObject(
+      BAD_TRANSITION
+    );
     for (const state of ['cancelled', 'expired', 'pending'])
       expect(await answer(id, state)).toMatchObject(BAD_TRANSITION);
     await answer(id, 'declined');
@@ -93,7 +117,9 @@ describe('a booking', () => {
   it('cannot be cancelled once the car has left', async () => {
     const { passenger, id } = await (await ride()).accepted();
     clock.set(`${MONDAY}T06:30:00Z`);
-    expect(await passenger.patch(`/bookings/${id}`, { state: 'cancelled' })).toMatchObject(BAD_TRANSITION);
+    expect(
+      await passenger.patch(`/bookings/${id}`, { state: 'cancelled' })
+    ).toMatchObject(BAD_TRANSITION);
   });
 
   it.each([
@@ -110,12 +136,18 @@ describe('a booking', () => {
     expect(await answer(id, 'accepted')).toMatchObject(BAD_TRANSITION);
   });
 
-  it.each([1, 2, 3, 50])('is listed coming first, then past, in pages of %i', async limit => {
-    const { ask } = await ride();
-    const ana = await teacher();
-    for (const day of [13, 14, 15, 18, 19]) await ask(ana, { date: `2027-01-${day}` });
-    clock.set('2027-01-15T20:00:00Z');
-    const all = await ana.getAll(`/bookings?role=passenger&limit=${limit}`);
-    expect(all.map(booking => +booking.date.slice(8))).toEqual([15, 18, 19, 14, 13]);
-  });
+  it.each([1, 2, 3, 50])(
+    'is listed coming first, then past, in pages of %i',
+    async limit => {
+      const { ask } = await ride();
+      const ana = await teacher();
+      for (const day of [13, 14, 15, 18, 19])
+        await ask(ana, { date: `2027-01-${day}` });
+      clock.set('2027-01-15T20:00:00Z');
+      const all = await ana.getAll(`/bookings?role=passenger&limit=${limit}`);
+      expect(all.map(booking => +booking.date.slice(8))).toEqual([
+        15, 18, 19, 14, 13,
+      ]);
+    }
+  );
 });

@@ -11,7 +11,8 @@ import { bookings, type BookingRow } from './tables';
 const NO_SUCH_BOOKING = 'Esta reserva ya no existe.';
 
 const REFUSALS: Record<BookingState, string> = {
-  pending: 'Quien conduce acepta o rechaza una solicitud, y quien viaja la cancela.',
+  pending:
+    'Quien conduce acepta o rechaza una solicitud, y quien viaja la cancela.',
   accepted: 'La reserva ya está aceptada: solo puede cancelarla quien viaja.',
   declined: 'La solicitud ya se ha rechazado.',
   cancelled: 'La reserva ya se ha cancelado.',

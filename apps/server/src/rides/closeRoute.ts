@@ -18,14 +18,22 @@ async function close(ctx: Context, id: string): Promise<void> {
   await announceClosure(ctx, id, coming);
 }
 
-export function closeRoute(ctx: Context, uid: string, id: string): Promise<void> {
+export function closeRoute(
+  ctx: Context,
+  uid: string,
+  id: string
+): Promise<void> {
   return inTransaction(ctx, async inner => {
     await lockRoute(inner.db, id, uid);
     await close(inner, id);
   });
 }
 
-export function deleteRoute(ctx: Context, uid: string, id: string): Promise<void> {
+export function deleteRoute(
+  ctx: Context,
+  uid: string,
+  id: string
+): Promise<void> {
   return inTransaction(ctx, async inner => {
     await lockRoute(inner.db, id, uid);
     const coming = await comingBookings(inner, eq(bookings.routeId, id));
@@ -40,7 +48,10 @@ export function deleteRoute(ctx: Context, uid: string, id: string): Promise<void
 }
 
 /** Closes a teacher's routes and frees their seats, inside the caller's transaction. */
-export async function withdrawTeacher(ctx: Context, uid: string): Promise<void> {
+export async function withdrawTeacher(
+  ctx: Context,
+  uid: string
+): Promise<void> {
   const open = await ctx.db
     .select({ id: routes.id })
     .from(routes)

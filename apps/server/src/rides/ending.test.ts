@@ -14,7 +14,9 @@ describe('deleting a route', () => {
   it('is refused with a future accepted booking, but not once it has left', async () => {
     const { driver, url, accepted } = await ride();
     const { passenger } = await accepted();
-    expect(await driver.delete(url)).toMatchObject(refusal(409, 'HAS_BOOKINGS'));
+    expect(await driver.delete(url)).toMatchObject(
+      refusal(409, 'HAS_BOOKINGS')
+    );
     clock.set(`${MONDAY}T06:30:00Z`);
     expect((await driver.delete(url)).status).toBe(204);
     expect((await ana.get(url)).status).toBe(404);
@@ -37,7 +39,10 @@ it('closes a route: cancels, tells each passenger once, and takes nothing more',
   for (const _twice of [1, 2])
     expect((await driver.post(`${url}/close`)).body.status).toBe('closed');
   expect(await statesOf(passenger)).toEqual(['cancelled', 'cancelled']);
-  expect(await noticesOf(passenger)).toEqual([CLOSED, expect.stringMatching(/^booking_answer/)]);
+  expect(await noticesOf(passenger)).toEqual([
+    CLOSED,
+    expect.stringMatching(/^booking_answer/),
+  ]);
   expect(await listed()).not.toContain(route.id);
   expect(await ask(ana)).toMatchObject(refusal(409, 'ROUTE_CLOSED'));
   expect(await edit({})).toMatchObject(refusal(409, 'ROUTE_CLOSED'));
@@ -51,7 +56,13 @@ describe('deleting an account', () => {
     expect((await driver.delete('/account')).status).toBe(204);
     expect(await listed()).not.toContain(route.id);
     expect(await passenger.getAll('/bookings')).toMatchObject([
-      { state: 'cancelled', routeId: null, driverName: null, schoolName: null, stopLabel: null },
+      {
+        state: 'cancelled',
+        routeId: null,
+        driverName: null,
+        schoolName: null,
+        stopLabel: null,
+      },
     ]);
     expect((await noticesOf(passenger))[0]).toEqual(CLOSED);
     expect((await (await ride()).ask(passenger)).status).toBe(201);

@@ -2,7 +2,11 @@ import { madridInstant, madridTime } from '@trayecto/domain/common/madrid';
 import { idSchema, type Page } from '@trayecto/domain/common/schemas';
 import { firstName } from '@trayecto/domain/common/text';
 import { z } from '@trayecto/domain/common/zod';
-import type { Booking, BookingQuery, RideRole } from '@trayecto/domain/rides/booking';
+import type {
+  Booking,
+  BookingQuery,
+  RideRole,
+} from '@trayecto/domain/rides/booking';
 import { stateAt } from '@trayecto/domain/rides/bookingStates';
 import { timeAtStop } from '@trayecto/domain/rides/timetable';
 import { and, asc, desc, eq, getTableColumns, sql } from 'drizzle-orm';
@@ -47,7 +51,10 @@ function toBooking({ stops, driverUid, ...row }: Fields, now: Date): Booking {
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle derives row types from the builder's inferred type.
 const selectBookings = (db: Db) =>
-  db.select(FIELDS).from(bookings).leftJoin(routes, eq(routes.id, bookings.routeId));
+  db
+    .select(FIELDS)
+    .from(bookings)
+    .leftJoin(routes, eq(routes.id, bookings.routeId));
 
 export async function getBooking(
   { db, clock }: Context,
@@ -79,7 +86,10 @@ function half(role: RideRole, isPast: boolean): Half {
 }
 
 const HALVES: Record<RideRole, { coming: Half; past: Half }> = {
-  passenger: { coming: half('passenger', false), past: half('passenger', true) },
+  passenger: {
+    coming: half('passenger', false),
+    past: half('passenger', true),
+  },
   driver: { coming: half('driver', false), past: half('driver', true) },
 };
 
@@ -93,7 +103,11 @@ export async function listBookings(
   { role, limit, ...query }: BookingQuery
 ): Promise<Page<Booking>> {
   const midnight = madridInstant(clock.today(), '00:00').toISOString();
-  const [seam, from, id] = cursor.read(query.cursor) ?? [midnight, midnight, LOWEST_ID];
+  const [seam, from, id] = cursor.read(query.cursor) ?? [
+    midnight,
+    midnight,
+    LOWEST_ID,
+  ];
   const { coming, past } = HALVES[role];
   const isPast = from < seam;
   const rows = isPast

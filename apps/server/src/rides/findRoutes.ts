@@ -1,4 +1,9 @@
-import { idSchema, timeSchema, type Page, type PageQuery } from '@trayecto/domain/common/schemas';
+import {
+  idSchema,
+  timeSchema,
+  type Page,
+  type PageQuery,
+} from '@trayecto/domain/common/schemas';
 import { z } from '@trayecto/domain/common/zod';
 import type { Route, TripQuery } from '@trayecto/domain/rides/route';
 import { and, eq, not, sql } from 'drizzle-orm';
@@ -67,7 +72,11 @@ export async function listOwnRoutes(
   query: PageQuery
 ): Promise<Page<Route>> {
   const now = clock.now();
-  const [isClosed, time, id] = cursor.read(query.cursor) ?? [false, '', LOWEST_ID];
+  const [isClosed, time, id] = cursor.read(query.cursor) ?? [
+    false,
+    '',
+    LOWEST_ID,
+  ];
   const rows = await driversRoutes(db).execute({
     uid,
     isClosed,

@@ -4,7 +4,12 @@ import type { Context } from '../platform/context';
 import { conflict } from '../platform/errors';
 import { comingBookings, endBookings } from './liveBookings';
 import { announce, journeyOf } from './notices';
-import { bookings, type BookingRow, type RouteRow, type StoredStop } from './tables';
+import {
+  bookings,
+  type BookingRow,
+  type RouteRow,
+  type StoredStop,
+} from './tables';
 
 const stopOf = (route: RouteRow, booking: BookingRow): StoredStop | undefined =>
   route.stops.find(stop => stop.id === booking.stopId);

@@ -36,7 +36,8 @@ export async function announce(
   booking: Journey & Pick<BookingRow, 'id' | 'driverUid' | 'passengerUid'>
 ): Promise<void> {
   const [kind, words] = NOTICES[event];
-  const uid = kind === 'booking_answer' ? booking.passengerUid : booking.driverUid;
+  const uid =
+    kind === 'booking_answer' ? booking.passengerUid : booking.driverUid;
   await notify(ctx, ctx.db, uid ? [uid] : [], {
     kind,
     title: `${words} ${journeyOf(booking)}`,

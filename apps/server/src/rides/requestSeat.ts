@@ -92,7 +92,12 @@ export async function requestSeat(
       ids.push(await insertRequest(ctx, route, uid, input, leg));
       await requireSeat(ctx.db, route, input.date, leg);
     }
-    await announce(ctx, 'requested', { ...input, id: ids[0]!, driverUid, passengerUid: uid });
+    await announce(ctx, 'requested', {
+      ...input,
+      id: ids[0]!,
+      driverUid,
+      passengerUid: uid,
+    });
     return ids;
   });
 }

@@ -1,5 +1,10 @@
 import { pageOf, pageQuerySchema } from '@trayecto/domain/common/schemas';
-import { routeInputSchema, routeSchema, routeSearchSchema, tripQuerySchema } from '@trayecto/domain/rides/route';
+import {
+  routeInputSchema,
+  routeSchema,
+  routeSearchSchema,
+  tripQuerySchema,
+} from '@trayecto/domain/rides/route';
 import type { App } from '../platform/area';
 import type { Context } from '../platform/context';
 import { idParams, noContent } from '../platform/http/schemas';
@@ -28,7 +33,9 @@ export function routeEndpoints(app: App, ctx: Context): void {
 
   app.get(
     '/routes/:id',
-    { schema: { params: idParams, querystring: tripQuerySchema, response: one } },
+    {
+      schema: { params: idParams, querystring: tripQuerySchema, response: one },
+    },
     ({ teacher, params, query }) => getRoute(ctx, teacher.uid, params.id, query)
   );
 

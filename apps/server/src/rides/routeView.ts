@@ -59,7 +59,11 @@ export function toRoute(
     returnTime: row.returnTime,
     seats: row.seats,
     costPerTrip: row.costCents / 100,
-    stops: row.stops.map((stop, order) => ({ ...stop, routeId: row.id, order })),
+    stops: row.stops.map((stop, order) => ({
+      ...stop,
+      routeId: row.id,
+      order,
+    })),
     ...availabilityOf(row, accepted, asked, now),
   };
 }

@@ -37,7 +37,8 @@ export function routeColumns(
     ...destination,
     weekdays: [...new Set(input.weekdays)].sort(),
     departTime,
-    returnTime: input.direction === 'to_school' ? null : (input.returnTime ?? null),
+    returnTime:
+      input.direction === 'to_school' ? null : (input.returnTime ?? null),
     costCents: toCents(costPerTrip),
     stops: identify(input.stops, stopsBefore),
   };

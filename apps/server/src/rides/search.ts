@@ -1,6 +1,10 @@
 import { weekdayOf } from '@trayecto/domain/common/day';
 import { madridDay, madridTime } from '@trayecto/domain/common/madrid';
-import { idSchema, timeSchema, type Page } from '@trayecto/domain/common/schemas';
+import {
+  idSchema,
+  timeSchema,
+  type Page,
+} from '@trayecto/domain/common/schemas';
 import { z } from '@trayecto/domain/common/zod';
 import type { Route, RouteSearch } from '@trayecto/domain/rides/route';
 import { sql } from 'drizzle-orm';
@@ -86,6 +90,10 @@ export async function searchRoutes(
     id,
     rows: limit + 1,
   });
-  const page = cursor.page(rows, limit, row => [row.rank, row.departTime, row.id]);
+  const page = cursor.page(rows, limit, row => [
+    row.rank,
+    row.departTime,
+    row.id,
+  ]);
   return { ...page, items: page.items.map(row => toRoute(row, now, query)) };
 }

@@ -6,7 +6,13 @@ import type { Context } from '../platform/context';
 import { prepared } from '../platform/database/prepared';
 import { found, invalid } from '../platform/errors';
 import { onlyOne } from './destination';
-import { EVERY_ROUTE, keysNear, keysTo, schoolKey, wordKey } from './searchKeys';
+import {
+  EVERY_ROUTE,
+  keysNear,
+  keysTo,
+  schoolKey,
+  wordKey,
+} from './searchKeys';
 import { routeKeys } from './tables';
 
 export interface SearchPlan {
@@ -63,6 +69,10 @@ export async function planSearch(
   if (place)
     return { keys: await pickedKeys(ctx, place), words: [], passingBy: near };
   if (q)
-    return { keys: await typedKeys(ctx, q), words: keyWordsOf(q), passingBy: near };
+    return {
+      keys: await typedKeys(ctx, q),
+      words: keyWordsOf(q),
+      passingBy: near,
+    };
   return { keys: near ?? [EVERY_ROUTE], words: [], passingBy: null };
 }

@@ -8,7 +8,8 @@ beforeEach(() => clock.set('2027-01-12T09:00:00Z'));
 
 const times = <Item>(count: number, make: () => Promise<Item>) =>
   Promise.all(Array.from({ length: count }, () => make()));
-const outcomes = answers => answers.map(({ status, body }) => body.code ?? status).sort();
+const outcomes = answers =>
+  answers.map(({ status, body }) => body.code ?? status).sort();
 
 it('counts accepted bookings only, by date and direction', async () => {
   const { accepted, pending, read } = await ride();
@@ -24,7 +25,11 @@ it('counts accepted bookings only, by date and direction', async () => {
 });
 
 it('is full while the next occurrence of every weekday is, and blocks no later date', async () => {
-  const { accepted, ask, read } = await ride({ seats: 1, direction: 'to_school', weekdays: [1, 2] });
+  const { accepted, ask, read } = await ride({
+    seats: 1,
+    direction: 'to_school',
+    weekdays: [1, 2],
+  });
   await accepted();
   expect((await read()).status).toBe('open');
   // Today's has left, so the next Tuesday is a week away.
@@ -50,13 +55,17 @@ describe('at the same moment', () => {
   it('50 accepts for one seat give exactly one', async () => {
     const { pending, answer } = await ride({ seats: 1 });
     const requests = await times(50, pending);
-    const answers = await Promise.all(requests.map(({ id }) => answer(id, 'accepted')));
+    const answers = await Promise.all(
+      requests.map(({ id }) => answer(id, 'accepted'))
+    );
     expect(outcomes(answers)).toEqual([200, ...Array(49).fill('NO_SEATS')]);
   });
 
   it("one passenger's requests to ten routes give one booking", async () => {
     const [ana, rides] = [await teacher(), await times(10, ride)];
-    const answers = await Promise.all(rides.map(({ ask }) => ask(ana, { direction: 'both' })));
+    const answers = await Promise.all(
+      rides.map(({ ask }) => ask(ana, { direction: 'both' }))
+    );
     expect(outcomes(answers)).toEqual([201, ...Array(9).fill('DUPLICATE')]);
     expect(await statesOf(ana)).toHaveLength(2);
   });
@@ -68,6 +77,8 @@ describe('at the same moment', () => {
       driver.post(`${url}/close`),
       ...requests.map(({ id }) => answer(id, 'accepted')),
     ]);
-    expect(await statesOf(driver, 'driver')).toEqual(Array(8).fill('cancelled'));
+    expect(await statesOf(driver, 'driver')).toEqual(
+      Array(8).fill('cancelled')
+    );
   });
 });

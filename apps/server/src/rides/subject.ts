@@ -17,12 +17,18 @@ export const routeSubject: Subject = {
     const hasBooked = async (passengerUid: string): Promise<boolean> =>
       (await db.$count(
         bookings,
-        and(eq(bookings.routeId, contextId), eq(bookings.passengerUid, passengerUid))
+        and(
+          eq(bookings.routeId, contextId),
+          eq(bookings.passengerUid, passengerUid)
+        )
       )) > 0;
 
     if (driverUid !== uid) {
       const mayAsk = !isClosed || (await hasBooked(uid));
-      return { otherUid: driverUid, refusal: mayAsk ? undefined : routeClosed() };
+      return {
+        otherUid: driverUid,
+        refusal: mayAsk ? undefined : routeClosed(),
+      };
     }
     if (!withUid || !idSchema.safeParse(withUid).success)
       throw invalid('withUid', 'Elige a qué pasajero quieres escribir.');
@@ -39,11 +45,18 @@ export const routeSubject: Subject = {
     const rows = await db
       .select({ id, originLabel, schoolName, isClosed })
       .from(routes)
-      .where(inArray(id, threads.map(thread => thread.contextId)));
+      .where(
+        inArray(
+          id,
+          threads.map(thread => thread.contextId)
+        )
+      );
     return threads.map(({ contextId }) => {
       const route = rows.find(row => row.id === contextId.toLowerCase());
       return {
-        title: route ? `${route.originLabel} – ${route.schoolName}` : 'Ruta eliminada',
+        title: route
+          ? `${route.originLabel} – ${route.schoolName}`
+          : 'Ruta eliminada',
         hasEnded: route?.isClosed ?? true,
         linkId: route?.id ?? null,
       };

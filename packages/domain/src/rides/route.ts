@@ -72,7 +72,9 @@ export const routeInputSchema = z
     if (direction === 'both' && departTime && returnTime)
       if (returnTime <= departTime)
         refuse('returnTime', 'La vuelta debe ser después de la ida');
-    if (stops.some((stop, at) => stop.offsetMin < (stops[at - 1]?.offsetMin ?? 0)))
+    if (
+      stops.some((stop, at) => stop.offsetMin < (stops[at - 1]?.offsetMin ?? 0))
+    )
       refuse('stops', 'Una parada no puede ser antes que la anterior');
   });
 export type RouteInput = z.output<typeof routeInputSchema>;

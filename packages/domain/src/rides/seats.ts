@@ -30,7 +30,8 @@ export function availabilityOf(
   const wanted = asked.direction && legsOf(asked.direction)[0];
   const next = coming.find(each => each.direction === wanted) ?? coming[0]!;
   const date = asked.date ?? next.date;
-  if (route.isClosed) return { status: 'closed', date, freeSeats: 0, trips: [] };
+  if (route.isClosed)
+    return { status: 'closed', date, freeSeats: 0, trips: [] };
 
   const trips = legsOf(route.direction)
     .filter(leg => runsOn(route, date, leg))

@@ -33,10 +33,7 @@ export interface Departure {
 }
 
 /** The next occurrence of each weekday and leg, soonest first. */
-export function nextDepartures(
-  route: Timetable,
-  now: Date
-): Departure[] {
+export function nextDepartures(route: Timetable, now: Date): Departure[] {
   const today = madridDay(now);
   const legs = legsOf(route.direction);
   const departures: Departure[] = [];
@@ -53,7 +50,9 @@ export function nextDepartures(
 /** The next day that the route runs or, with -1, the one before. */
 export function neighbourDay(route: Timetable, date: Day, step: 1 | -1): Day {
   const day = addDays(date, step);
-  return route.weekdays.includes(weekdayOf(day)) ? day : neighbourDay(route, day, step);
+  return route.weekdays.includes(weekdayOf(day))
+    ? day
+    : neighbourDay(route, day, step);
 }
 
 /** When the car passes a stop on the way to school. */

@@ -6,8 +6,7 @@ import type { Leg, Route } from './route';
 import { departureTime, legsOf, runsOn } from './timetable';
 
 export type TodaysRide = { direction: Leg; time: Time } & (
-  | { booking: Booking }
-  | { route: Route; passengers: number }
+  { booking: Booking } | { route: Route; passengers: number }
 );
 
 interface Rides {
@@ -18,8 +17,13 @@ interface Rides {
 }
 
 /** What a teacher drives or rides in on a day, by time. */
-export function todaysRides(today: Day, { routes, received, sent }: Rides): TodaysRide[] {
-  const seated = received.filter(each => each.date === today && each.state === 'accepted');
+export function todaysRides(
+  today: Day,
+  { routes, received, sent }: Rides
+): TodaysRide[] {
+  const seated = received.filter(
+    each => each.date === today && each.state === 'accepted'
+  );
   const driving = routes
     .filter(route => route.status !== 'closed')
     .flatMap(route =>
@@ -29,11 +33,17 @@ export function todaysRides(today: Day, { routes, received, sent }: Rides): Toda
           direction,
           time: departureTime(route, direction),
           route,
-          passengers: seated.filter(each => each.routeId === route.id && each.direction === direction).length,
+          passengers: seated.filter(
+            each => each.routeId === route.id && each.direction === direction
+          ).length,
         }))
     );
   const riding = sent
     .filter(each => each.date === today && LIVE_STATES.includes(each.state))
-    .map(booking => ({ direction: booking.direction, time: booking.pickupTime, booking }));
+    .map(booking => ({
+      direction: booking.direction,
+      time: booking.pickupTime,
+      booking,
+    }));
   return [...driving, ...riding].sort((a, b) => (a.time < b.time ? -1 : 1));
 }

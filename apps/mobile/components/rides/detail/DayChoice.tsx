@@ -18,7 +18,11 @@ export interface DayChoiceProps {
 }
 
 /** Steps through the days that the route runs, and shows the chosen one's seats. */
-export function DayChoice({ route, date, onDateChange }: DayChoiceProps): ReactElement {
+export function DayChoice({
+  route,
+  date,
+  onDateChange,
+}: DayChoiceProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const previous = neighbourDay(route, date, -1);
@@ -28,8 +32,19 @@ export function DayChoice({ route, date, onDateChange }: DayChoiceProps): ReactE
         <AppText variant="strong" aria-live="polite" style={layout.fill}>
           {capitalise(formatWeekday(date))}
         </AppText>
-        <IconButton icon="chevron-left" tone={previous < today ? 'muted' : 'accent'} label={t('rides.route.previousDay')} disabled={previous < today} onPress={() => onDateChange(previous)} />
-        <IconButton icon="chevron-right" tone="accent" label={t('rides.route.nextDay')} onPress={() => onDateChange(neighbourDay(route, date, 1))} />
+        <IconButton
+          icon="chevron-left"
+          tone={previous < today ? 'muted' : 'accent'}
+          label={t('rides.route.previousDay')}
+          disabled={previous < today}
+          onPress={() => onDateChange(previous)}
+        />
+        <IconButton
+          icon="chevron-right"
+          tone="accent"
+          label={t('rides.route.nextDay')}
+          onPress={() => onDateChange(neighbourDay(route, date, 1))}
+        />
       </Row>
       {route.date === date && route.trips.length > 0 ? (
         <TripBadges trips={route.trips} />

@@ -14,20 +14,32 @@ interface DriverViewProps extends DayChoiceProps {
   onRefresh: () => Promise<unknown>;
 }
 
-export function DriverView({ onRefresh, ...day }: DriverViewProps): ReactElement {
+export function DriverView({
+  onRefresh,
+  ...day
+}: DriverViewProps): ReactElement {
   const { t } = useTranslation();
   const { route } = day;
   const isOpen = route.status !== 'closed';
-  const edit = (): void => router.push({ pathname: '/rides/edit', params: { id: route.id } });
+  const edit = (): void =>
+    router.push({ pathname: '/rides/edit', params: { id: route.id } });
   return (
     <Screen
       title={t('rides.route.title')}
       onRefresh={onRefresh}
-      footer={isOpen && <Button icon="pencil" label={t('rides.route.edit')} onPress={edit} />}
+      footer={
+        isOpen && (
+          <Button icon="pencil" label={t('rides.route.edit')} onPress={edit} />
+        )
+      }
     >
       <RouteSummary route={route} />
       {isOpen && <DayChoice {...day} />}
-      <StopList title={t('rides.route.stops')} route={route} leg={legsOf(route.direction)[0]!} />
+      <StopList
+        title={t('rides.route.stops')}
+        route={route}
+        leg={legsOf(route.direction)[0]!}
+      />
       <RouteMap routes={[route]} />
       <RouteEndings route={route} />
     </Screen>

@@ -18,7 +18,11 @@ interface PassengerViewProps extends DayChoiceProps {
   onRefresh: () => Promise<unknown>;
 }
 
-export function PassengerView({ wanted, onRefresh, ...day }: PassengerViewProps): ReactElement {
+export function PassengerView({
+  wanted,
+  onRefresh,
+  ...day
+}: PassengerViewProps): ReactElement {
   const { t } = useTranslation();
   const contact = useContact();
   const { route, date } = day;
@@ -35,7 +39,16 @@ export function PassengerView({ wanted, onRefresh, ...day }: PassengerViewProps)
     <Screen
       title={t('rides.route.title')}
       onRefresh={onRefresh}
-      footer={direction && <RequestBar route={route} date={date} direction={direction} stop={stop} />}
+      footer={
+        direction && (
+          <RequestBar
+            route={route}
+            date={date}
+            direction={direction}
+            stop={stop}
+          />
+        )
+      }
     >
       <RouteSummary route={route} />
       {route.status !== 'closed' && <DayChoice {...day} />}
@@ -43,13 +56,18 @@ export function PassengerView({ wanted, onRefresh, ...day }: PassengerViewProps)
         <Pills
           wrap
           label={t('rides.directionLabel')}
-          options={offered.map(value => ({ value, label: t(`rides.direction.${value}`) }))}
+          options={offered.map(value => ({
+            value,
+            label: t(`rides.direction.${value}`),
+          }))}
           value={direction}
           onChange={setChosen}
         />
       )}
       <StopList
-        title={t(direction ? `rides.route.question.${leg}` : 'rides.route.stops')}
+        title={t(
+          direction ? `rides.route.question.${leg}` : 'rides.route.stops'
+        )}
         route={route}
         leg={leg}
         chosenId={stop.id}
@@ -61,7 +79,9 @@ export function PassengerView({ wanted, onRefresh, ...day }: PassengerViewProps)
         icon="message-text-outline"
         label={t('rides.write', { name: route.driverName })}
         loading={contact.isPending}
-        onPress={() => contact.open({ contextType: 'route', contextId: route.id })}
+        onPress={() =>
+          contact.open({ contextType: 'route', contextId: route.id })
+        }
         needsNetwork
       />
     </Screen>

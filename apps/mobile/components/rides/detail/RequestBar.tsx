@@ -19,12 +19,20 @@ interface RequestBarProps {
 }
 
 /** The button that asks for a seat, or why there is no point in pressing it. */
-export function RequestBar({ route, date, direction, stop }: RequestBarProps): ReactElement {
+export function RequestBar({
+  route,
+  date,
+  direction,
+  stop,
+}: RequestBarProps): ReactElement {
   const { t } = useTranslation();
   const request = useRequestSeat();
   const legs = legsOf(direction);
   const held = useBookings('passenger').data?.filter(
-    each => each.date === date && legs.includes(each.direction) && LIVE_STATES.includes(each.state)
+    each =>
+      each.date === date &&
+      legs.includes(each.direction) &&
+      LIVE_STATES.includes(each.state)
   );
   if (held?.length) {
     const isHere = held.every(each => each.routeId === route.id);
@@ -34,7 +42,12 @@ export function RequestBar({ route, date, direction, stop }: RequestBarProps): R
         onPress={() => router.push('/rides/bookings')}
       >
         {held
-          .map(each => dotted(legAt(each.direction, each.pickupTime), t(`rides.booking.state.${each.state}`)))
+          .map(each =>
+            dotted(
+              legAt(each.direction, each.pickupTime),
+              t(`rides.booking.state.${each.state}`)
+            )
+          )
           .join('\n')}
       </Block>
     );
@@ -42,7 +55,9 @@ export function RequestBar({ route, date, direction, stop }: RequestBarProps): R
 
   const isFull =
     route.date === date &&
-    route.trips.some(trip => legs.includes(trip.direction) && trip.freeSeats === 0);
+    route.trips.some(
+      trip => legs.includes(trip.direction) && trip.freeSeats === 0
+    );
   return (
     <>
       <FieldError message={isFull ? t('rides.route.noSeats') : undefined} />
@@ -50,7 +65,9 @@ export function RequestBar({ route, date, direction, stop }: RequestBarProps): R
         label={t('rides.route.request', { stop: stop.label })}
         disabled={isFull}
         loading={request.isPending}
-        onPress={() => request.run({ routeId: route.id, stopId: stop.id, date, direction })}
+        onPress={() =>
+          request.run({ routeId: route.id, stopId: stop.id, date, direction })
+        }
         needsNetwork
       />
     </>

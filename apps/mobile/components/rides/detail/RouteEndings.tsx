@@ -38,7 +38,11 @@ export function RouteEndings({ route }: { route: Route }): ReactElement {
     }
   }
 
-  const write = { destructive: true, needsNetwork: true, disabled: close.isPending || remove.isPending };
+  const write = {
+    destructive: true,
+    needsNetwork: true,
+    disabled: close.isPending || remove.isPending,
+  };
   return (
     <ListGroup>
       {route.status !== 'closed' && (
@@ -46,10 +50,20 @@ export function RouteEndings({ route }: { route: Route }): ReactElement {
           {...write}
           icon="car-off"
           title={t('rides.route.close')}
-          onPress={() => offerClosing(t('rides.route.closeTitle'), t('rides.route.closeMessage'))}
+          onPress={() =>
+            offerClosing(
+              t('rides.route.closeTitle'),
+              t('rides.route.closeMessage')
+            )
+          }
         />
       )}
-      <ListRow {...write} icon="delete-outline" title={t('rides.route.delete')} onPress={deleteRoute} />
+      <ListRow
+        {...write}
+        icon="delete-outline"
+        title={t('rides.route.delete')}
+        onPress={deleteRoute}
+      />
     </ListGroup>
   );
 }

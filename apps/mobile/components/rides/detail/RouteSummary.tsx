@@ -19,7 +19,10 @@ export function RouteSummary({ route }: { route: Route }): ReactElement {
       <Card>
         <RouteHeadline route={route} />
         <AppText variant="small">
-          {dotted(weekdaysOf(route), t('rides.route.seats', { count: route.seats }))}
+          {dotted(
+            weekdaysOf(route),
+            t('rides.route.seats', { count: route.seats })
+          )}
           {'\n'}
           {timesOf(route)}
         </AppText>

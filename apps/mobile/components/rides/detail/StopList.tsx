@@ -19,14 +19,24 @@ interface StopListProps {
 }
 
 /** The way back has only its departure's time: the school's distance is not known. */
-export function StopList({ title, route, leg, chosenId, onChoose }: StopListProps): ReactElement {
+export function StopList({
+  title,
+  route,
+  leg,
+  chosenId,
+  onChoose,
+}: StopListProps): ReactElement {
   const isReturn = leg === 'return';
   const stops = route.stops.map(({ id, label, offsetMin }) => ({
     id,
     label,
     time: isReturn ? '' : timeAtStop(route.departTime, offsetMin),
   }));
-  const school = { id: '', label: route.schoolName, time: isReturn ? departureTime(route, leg) : '' };
+  const school = {
+    id: '',
+    label: route.schoolName,
+    time: isReturn ? departureTime(route, leg) : '',
+  };
   const iconOf = (id: string): IconName => {
     if (!id) return 'school-outline';
     if (!onChoose) return 'map-marker-outline';
@@ -52,5 +62,10 @@ export function StopList({ title, route, leg, chosenId, onChoose }: StopListProp
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: TOUCH_TARGET, gap: space.md, paddingHorizontal: space.lg, paddingVertical: space.md },
+  row: {
+    minHeight: TOUCH_TARGET,
+    gap: space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+  },
 });

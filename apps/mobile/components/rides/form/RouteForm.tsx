@@ -21,7 +21,9 @@ export function RouteForm({ route }: { route?: Route }): ReactElement {
   const form = useSchemaForm(routeInputSchema, startingValues(route, profile));
   const { stops, direction, departTime } = form.values;
   // The origin field stands for the first stop, except on a route made without one there.
-  const [pinned] = useState(!route || route.stops[0]?.label === route.originLabel ? 1 : 0);
+  const [pinned] = useState(
+    !route || route.stops[0]?.label === route.originLabel ? 1 : 0
+  );
   const origin = form.field('originLabel');
   const allStops = form.field('stops');
 
@@ -50,7 +52,8 @@ export function RouteForm({ route }: { route?: Route }): ReactElement {
         error={origin.error ?? form.field('stops.0.lat').error}
         onChange={(text, place) => {
           origin.onChange(text);
-          if (pinned) allStops.onChange([stopAt(text, place, 0), ...stops.slice(1)]);
+          if (pinned)
+            allStops.onChange([stopAt(text, place, 0), ...stops.slice(1)]);
         }}
       />
       <SchoolFields
@@ -66,7 +69,9 @@ export function RouteForm({ route }: { route?: Route }): ReactElement {
       <TripFields form={form} />
       <StopsField
         value={stops.slice(pinned)}
-        onChange={next => allStops.onChange([...stops.slice(0, pinned), ...next])}
+        onChange={next =>
+          allStops.onChange([...stops.slice(0, pinned), ...next])
+        }
         error={allStops.error}
         departTime={direction === 'return' ? null : departTime}
         province={profile.province}

@@ -14,7 +14,12 @@ interface StopEditorProps {
   onDone: (stop: StopInput) => void;
 }
 
-export function StopEditor({ stop, isTimed, province, onDone }: StopEditorProps): ReactElement {
+export function StopEditor({
+  stop,
+  isTimed,
+  province,
+  onDone,
+}: StopEditorProps): ReactElement {
   const { t } = useTranslation();
   const form = useSchemaForm(stopInputSchema, stop);
   const label = form.field('label');
@@ -43,7 +48,10 @@ export function StopEditor({ stop, isTimed, province, onDone }: StopEditorProps)
           onChange={text => minutes.onChange(parseInt(text, 10))}
         />
       )}
-      <Button label={t('common.done')} onPress={form.handle(async checked => onDone(checked))} />
+      <Button
+        label={t('common.done')}
+        onPress={form.handle(async checked => onDone(checked))}
+      />
     </>
   );
 }

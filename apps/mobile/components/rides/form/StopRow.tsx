@@ -20,15 +20,39 @@ interface StopRowProps {
   onRemove: () => void;
 }
 
-export function StopRow({ stop, time, onDrag, onEdit, onUp, onDown, onRemove }: StopRowProps): ReactElement {
+export function StopRow({
+  stop,
+  time,
+  onDrag,
+  onEdit,
+  onUp,
+  onDown,
+  onRemove,
+}: StopRowProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={[layout.row, styles.row, { backgroundColor: usePalette().surface }]}>
+    <View
+      style={[
+        layout.row,
+        styles.row,
+        { backgroundColor: usePalette().surface },
+      ]}
+    >
       {/* Screen readers and keyboards have the arrows. */}
-      <Pressable aria-hidden tabIndex={-1} testID={`drag ${stop}`} onPressIn={onDrag} style={styles.handle}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        testID={`drag ${stop}`}
+        onPressIn={onDrag}
+        style={styles.handle}
+      >
         <Icon name="drag" tone="muted" />
       </Pressable>
-      <Touchable aria-label={t('rides.form.editStop', { stop })} onPress={onEdit} style={styles.name}>
+      <Touchable
+        aria-label={t('rides.form.editStop', { stop })}
+        onPress={onEdit}
+        style={styles.name}
+      >
         <AppText>{stop}</AppText>
         {time ? (
           <AppText variant="small" tone="muted">
@@ -36,15 +60,34 @@ export function StopRow({ stop, time, onDrag, onEdit, onUp, onDown, onRemove }: 
           </AppText>
         ) : null}
       </Touchable>
-      <IconButton icon="arrow-up" label={t('rides.form.moveUp', { stop })} disabled={!onUp} onPress={() => onUp?.()} />
-      <IconButton icon="arrow-down" label={t('rides.form.moveDown', { stop })} disabled={!onDown} onPress={() => onDown?.()} />
-      <IconButton icon="close" label={t('rides.form.remove', { stop })} onPress={onRemove} />
+      <IconButton
+        icon="arrow-up"
+        label={t('rides.form.moveUp', { stop })}
+        disabled={!onUp}
+        onPress={() => onUp?.()}
+      />
+      <IconButton
+        icon="arrow-down"
+        label={t('rides.form.moveDown', { stop })}
+        disabled={!onDown}
+        onPress={() => onDown?.()}
+      />
+      <IconButton
+        icon="close"
+        label={t('rides.form.remove', { stop })}
+        onPress={onRemove}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { marginTop: space.xs, borderRadius: radius.block },
-  handle: { width: TOUCH_TARGET, alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center' },
+  handle: {
+    width: TOUCH_TARGET,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   name: { flex: 1, justifyContent: 'center', paddingVertical: space.sm },
 });

@@ -26,11 +26,21 @@ interface StopsFieldProps extends BoundField<StopInput[]> {
   province: string;
 }
 
-export function StopsField({ value: stops, onChange, error, departTime, province }: StopsFieldProps): ReactElement {
+export function StopsField({
+  value: stops,
+  onChange,
+  error,
+  departTime,
+  province,
+}: StopsFieldProps): ReactElement {
   const { t } = useTranslation();
   // One past the last is a new stop.
   const [edited, setEdited] = useState<number>();
-  const blank = stopAt('', null, (stops.at(-1)?.offsetMin ?? 0) + USUAL_GAP_MINUTES);
+  const blank = stopAt(
+    '',
+    null,
+    (stops.at(-1)?.offsetMin ?? 0) + USUAL_GAP_MINUTES
+  );
   // A route may pass one place twice, so its repeats are counted into the key.
   const keyOf = ({ label }: StopInput, at: number): string =>
     `${label}#${stops.slice(0, at).filter(stop => stop.label === label).length}`;
@@ -43,7 +53,11 @@ export function StopsField({ value: stops, onChange, error, departTime, province
   }
 
   return (
-    <Field label={t('rides.form.stops')} hint={t('rides.form.stopsHint')} error={error}>
+    <Field
+      label={t('rides.form.stops')}
+      hint={t('rides.form.stopsHint')}
+      error={error}
+    >
       <GestureHandlerRootView style={styles.list}>
         <DraggableFlatList
           data={stops}
@@ -65,7 +79,9 @@ export function StopsField({ value: stops, onChange, error, departTime, province
                 onEdit={() => setEdited(at)}
                 onUp={moveTo(at - 1)}
                 onDown={moveTo(at + 1)}
-                onRemove={() => onChange(stops.filter((_, each) => each !== at))}
+                onRemove={() =>
+                  onChange(stops.filter((_, each) => each !== at))
+                }
               />
             );
           }}
@@ -79,7 +95,11 @@ export function StopsField({ value: stops, onChange, error, departTime, province
         onPress={() => setEdited(stops.length)}
       />
       {edited !== undefined && (
-        <Sheet title={t('rides.form.stop')} isOpen onClose={() => setEdited(undefined)}>
+        <Sheet
+          title={t('rides.form.stop')}
+          isOpen
+          onClose={() => setEdited(undefined)}
+        >
           <StopEditor
             stop={stops[edited] ?? blank}
             isTimed={Boolean(departTime)}

@@ -15,7 +15,10 @@ const SEAT_OPTIONS = Array.from({ length: MAX_SEATS }, (_, at) => ({
 export function TripFields({ form }: { form: RouteFormState }): ReactElement {
   const { t } = useTranslation();
   const { direction, costPerTrip } = form.values;
-  const timeField = (name: 'departTime' | 'returnTime', hint?: string): ReactElement => (
+  const timeField = (
+    name: 'departTime' | 'returnTime',
+    hint?: string
+  ): ReactElement => (
     <DateField
       mode="time"
       label={t(`rides.form.${name}`)}
@@ -29,17 +32,28 @@ export function TripFields({ form }: { form: RouteFormState }): ReactElement {
     <>
       <ChoiceField
         label={t('rides.directionLabel')}
-        options={directionSchema.options.map(value => ({ value, label: t(`rides.direction.${value}`) }))}
+        options={directionSchema.options.map(value => ({
+          value,
+          label: t(`rides.direction.${value}`),
+        }))}
         {...form.field('direction')}
       />
       <MultiChoiceField<number>
         label={t('rides.form.weekdays')}
-        options={WEEKDAYS.map(value => ({ value, label: t(`rides.weekday.${value}`) }))}
+        options={WEEKDAYS.map(value => ({
+          value,
+          label: t(`rides.weekday.${value}`),
+        }))}
         {...form.field('weekdays')}
       />
       {direction !== 'return' && timeField('departTime')}
-      {direction !== 'to_school' && timeField('returnTime', t('rides.form.returnHint'))}
-      <ChoiceField label={t('rides.form.seats')} options={SEAT_OPTIONS} {...form.field('seats')} />
+      {direction !== 'to_school' &&
+        timeField('returnTime', t('rides.form.returnHint'))}
+      <ChoiceField
+        label={t('rides.form.seats')}
+        options={SEAT_OPTIONS}
+        {...form.field('seats')}
+      />
       <TextField
         label={t('rides.form.cost')}
         hint={t('rides.form.costHint')}

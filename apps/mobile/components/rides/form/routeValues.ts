@@ -3,7 +3,12 @@ import type { Profile } from '@trayecto/domain/accounts/profile';
 import type { Place } from '@trayecto/domain/catalogue/schemas';
 import type { z } from '@trayecto/domain/common/zod';
 import { formatEuros } from '@trayecto/domain/rides/cost';
-import type { Route, RouteInput, routeInputSchema, StopInput } from '@trayecto/domain/rides/route';
+import type {
+  Route,
+  RouteInput,
+  routeInputSchema,
+  StopInput,
+} from '@trayecto/domain/rides/route';
 import { departureTime } from '@trayecto/domain/rides/timetable';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
 import { WEEKDAYS } from '@/utils/rideText';
@@ -14,14 +19,21 @@ export type RouteFormState = SchemaForm<RouteValues, RouteInput>;
 const USUAL_TIMES = { departTime: '07:30', returnTime: '14:45' };
 
 /** Text that was typed but not picked has no point, which the schema refuses. */
-export const stopAt = (label: string, place: Place | null, offsetMin: number): StopInput => ({
+export const stopAt = (
+  label: string,
+  place: Place | null,
+  offsetMin: number
+): StopInput => ({
   label,
   lat: place?.lat ?? NaN,
   lng: place?.lng ?? NaN,
   offsetMin,
 });
 
-export function startingValues(route: Route | undefined, profile: Profile): DefaultValues<RouteValues> {
+export function startingValues(
+  route: Route | undefined,
+  profile: Profile
+): DefaultValues<RouteValues> {
   if (!route)
     return {
       ...USUAL_TIMES,

@@ -5,7 +5,13 @@ import type { Pixel, Projection } from '@/components/map/projection';
 import { ProvinceMap } from '@/components/map/ProvinceMap';
 import { usePalette } from '@/hooks/usePalette';
 import { font, space } from '@/theme/tokens';
-import { MAP_HEIGHT, pathOf, pinsOf, type Pin, type RouteMapProps } from './mapShapes';
+import {
+  MAP_HEIGHT,
+  pathOf,
+  pinsOf,
+  type Pin,
+  type RouteMapProps,
+} from './mapShapes';
 
 const LABEL = { size: 12, letterWidth: 6.5, maxLetters: 18, gap: 9 };
 
@@ -17,12 +23,20 @@ function labelsOf(pins: Pin[], project: Projection): Label[] {
   const middle = (Math.min(...xs) + Math.max(...xs)) / 2;
   const labels: Label[] = [];
   for (const pin of pins) {
-    const text = pin.town.length > LABEL.maxLetters ? `${pin.town.slice(0, LABEL.maxLetters)}…` : pin.town;
+    const text =
+      pin.town.length > LABEL.maxLetters
+        ? `${pin.town.slice(0, LABEL.maxLetters)}…`
+        : pin.town;
     const width = text.length * LABEL.letterWidth;
     const { x: at, y } = project(pin);
-    const x = at + LABEL.gap + width < 2 * middle ? at + LABEL.gap : at - LABEL.gap - width;
+    const x =
+      at + LABEL.gap + width < 2 * middle
+        ? at + LABEL.gap
+        : at - LABEL.gap - width;
     const covers = (other: Label): boolean =>
-      Math.abs(other.y - y) < LABEL.size && x < other.x + other.width && other.x < x + width;
+      Math.abs(other.y - y) < LABEL.size &&
+      x < other.x + other.width &&
+      other.x < x + width;
     if (!labels.some(covers)) labels.push({ key: pin.key, text, x, y, width });
   }
   return labels;
@@ -34,13 +48,21 @@ export function DrawnRouteMap({ routes }: RouteMapProps): ReactElement {
   const { primary, background, text } = usePalette();
   const pins = pinsOf(routes);
   return (
-    <ProvinceMap label={t('rides.map')} points={pins} height={MAP_HEIGHT} padding={space.xl}>
+    <ProvinceMap
+      label={t('rides.map')}
+      points={pins}
+      height={MAP_HEIGHT}
+      padding={space.xl}
+    >
       {project => (
         <>
           {routes.map(route => (
             <Polyline
               key={route.id}
-              points={pathOf(route).map(project).flatMap(({ x, y }) => [x, y]).join(' ')}
+              points={pathOf(route)
+                .map(project)
+                .flatMap(({ x, y }) => [x, y])
+                .join(' ')}
               fill="none"
               stroke={primary}
               strokeWidth={2}
@@ -49,13 +71,35 @@ export function DrawnRouteMap({ routes }: RouteMapProps): ReactElement {
           {pins.map(pin => {
             const { x, y } = project(pin);
             return pin.isSchool ? (
-              <Rect key={pin.key} x={x - 5} y={y - 5} width={10} height={10} fill={text} />
+              <Rect
+                key={pin.key}
+                x={x - 5}
+                y={y - 5}
+                width={10}
+                height={10}
+                fill={text}
+              />
             ) : (
-              <Circle key={pin.key} cx={x} cy={y} r={4} fill={background} stroke={primary} strokeWidth={2} />
+              <Circle
+                key={pin.key}
+                cx={x}
+                cy={y}
+                r={4}
+                fill={background}
+                stroke={primary}
+                strokeWidth={2}
+              />
             );
           })}
           {labelsOf(pins, project).map(label => (
-            <Text key={label.key} x={label.x} y={label.y + 4} fill={text} fontSize={LABEL.size} fontFamily={font.medium}>
+            <Text
+              key={label.key}
+              x={label.x}
+              y={label.y + 4}
+              fill={text}
+              fontSize={LABEL.size}
+              fontFamily={font.medium}
+            >
               {label.text}
             </Text>
           ))}

@@ -2,7 +2,12 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
-import MapView, { Marker, Polyline, type LatLng, type Region } from 'react-native-maps';
+import MapView, {
+  Marker,
+  Polyline,
+  type LatLng,
+  type Region,
+} from 'react-native-maps';
 import type { Point } from '@trayecto/domain/common/geo';
 import { extentOf } from '@/components/map/projection';
 import { usePalette } from '@/hooks/usePalette';
@@ -13,7 +18,10 @@ import { MAP_HEIGHT, pathOf, pinsOf, type RouteMapProps } from './mapShapes';
 /** Room for the pins at the edges. */
 const MARGIN = 1.6;
 
-const toLatLng = ({ lat, lng }: Point): LatLng => ({ latitude: lat, longitude: lng });
+const toLatLng = ({ lat, lng }: Point): LatLng => ({
+  latitude: lat,
+  longitude: lng,
+});
 
 function regionOf(points: Point[]): Region {
   const lat = extentOf(points.map(point => point.lat));
@@ -47,10 +55,20 @@ export function RouteMap({ routes }: RouteMapProps): ReactElement {
         style={StyleSheet.absoluteFill}
       >
         {routes.map(route => (
-          <Polyline key={route.id} coordinates={pathOf(route).map(toLatLng)} strokeColor={primary} strokeWidth={3} />
+          <Polyline
+            key={route.id}
+            coordinates={pathOf(route).map(toLatLng)}
+            strokeColor={primary}
+            strokeWidth={3}
+          />
         ))}
         {pins.map(pin => (
-          <Marker key={pin.key} coordinate={toLatLng(pin)} title={pin.label} pinColor={pin.isSchool ? undefined : primary} />
+          <Marker
+            key={pin.key}
+            coordinate={toLatLng(pin)}
+            title={pin.label}
+            pinColor={pin.isSchool ? undefined : primary}
+          />
         ))}
       </MapView>
     </View>

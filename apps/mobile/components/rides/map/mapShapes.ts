@@ -22,12 +22,25 @@ export const pathOf = ({ stops, schoolPoint }: Route): Point[] =>
 /** One for each spot, however many routes share it. Schools come first. */
 export function pinsOf(routes: Route[]): Pin[] {
   const pins = new Map<string, Pin>();
-  const add = ({ lat, lng }: Point, label: string, town?: string | null): void => {
+  const add = (
+    { lat, lng }: Point,
+    label: string,
+    town?: string | null
+  ): void => {
     const key = `${lat},${lng}`;
-    if (!pins.has(key)) pins.set(key, { key, lat, lng, label, town: town ?? label, isSchool: town !== undefined });
+    if (!pins.has(key))
+      pins.set(key, {
+        key,
+        lat,
+        lng,
+        label,
+        town: town ?? label,
+        isSchool: town !== undefined,
+      });
   };
   for (const { schoolPoint, schoolName, municipalityName } of routes)
     if (schoolPoint) add(schoolPoint, schoolName, municipalityName);
-  for (const stop of routes.flatMap(route => route.stops)) add(stop, stop.label);
+  for (const stop of routes.flatMap(route => route.stops))
+    add(stop, stop.label);
   return [...pins.values()];
 }

@@ -33,7 +33,11 @@ function commute(
   };
 }
 
-const colleague = (name: string, email: string, province: string): SampleTeacher => ({
+const colleague = (
+  name: string,
+  email: string,
+  province: string
+): SampleTeacher => ({
   email: `${email}@trayecto.test`,
   profile: {
     displayName: `${name} Ejemplo`,
@@ -54,14 +58,30 @@ export async function seedRides(ctx: Context): Promise<void> {
   const otilia = await uidOf(colleague('Otilia', 'viajes2', '41'));
   const fermin = await uidOf(colleague('Fermín', 'viajes3', '18'));
 
-  const toCoast = await createRoute(ctx, carmen,
-    commute('C.E.I.P. Ejemplo de la Costa', 3.5, [['18087', 0], ['18021', 10], ['18071', 25]]));
+  const toCoast = await createRoute(
+    ctx,
+    carmen,
+    commute('C.E.I.P. Ejemplo de la Costa', 3.5, [
+      ['18087', 0],
+      ['18021', 10],
+      ['18071', 25],
+    ])
+  );
   const toCity = await createRoute(ctx, ramiro, {
-    ...commute('I.E.S. Ejemplo de la Vega', 2.5, [['18122', 0], ['18175', 30]]),
+    ...commute('I.E.S. Ejemplo de la Vega', 2.5, [
+      ['18122', 0],
+      ['18175', 30],
+    ]),
     departTime: '07:15',
   });
-  await createRoute(ctx, otilia,
-    commute('I.E.S. Ejemplo de la Campiña', 4, [['41091', 0], ['41024', 25]]));
+  await createRoute(
+    ctx,
+    otilia,
+    commute('I.E.S. Ejemplo de la Campiña', 4, [
+      ['41091', 0],
+      ['41024', 25],
+    ])
+  );
   await createRoute(ctx, fermin, {
     ...commute('I.E.S. Ejemplo del Altiplano', 3, [['18087', 0]]),
     direction: 'to_school',
@@ -83,11 +103,17 @@ export async function seedRides(ctx: Context): Promise<void> {
       date,
       direction: 'to_school',
     });
-    if (isAccepted) await changeBooking(ctx, route.driverUid, ids[0]!, 'accepted');
+    if (isAccepted)
+      await changeBooking(ctx, route.driverUid, ids[0]!, 'accepted');
   }
   await seedConversation(
     ctx,
-    { contextType: 'route', contextId: toCoast.id, uid: fermin, otherUid: carmen },
+    {
+      contextType: 'route',
+      contextId: toCoast.id,
+      uid: fermin,
+      otherUid: carmen,
+    },
     ['Hola, Carmen. Te he pedido plaza. ¿Dónde paras en Dúrcal?']
   );
 }

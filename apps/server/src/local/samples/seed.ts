@@ -4,6 +4,8 @@ import { seedBulletins } from './bulletins';
 import { seedCareers } from './career';
 import { ensureSampleTeacher } from './ensureTeacher';
 import { seedSwaps } from './swaps';
+import { seedRides } from './rides';
+import { seedSchools } from './schools';
 import { SAMPLE_TEACHERS } from './teachers';
 
 async function seedTeachers(ctx: Context): Promise<void> {
@@ -14,6 +16,8 @@ async function seedTeachers(ctx: Context): Promise<void> {
 /** In order. Each dates its rows from `ctx.clock.today()`. */
 const SAMPLES: Record<string, (ctx: Context) => Promise<void>> = {
   teachers: seedTeachers,
+  schools: seedSchools,
+  rides: seedRides,
   bulletins: seedBulletins,
   careers: seedCareers,
   swaps: seedSwaps,

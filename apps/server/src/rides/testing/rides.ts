@@ -25,7 +25,10 @@ export function ridesOf({ teacher }: Pick<TestServer, 'teacher'>) {
   /** A new driver's route, and what tests do with it. */
   return async function ride(changes: object = {}) {
     const driver = await teacher({ displayName: 'Carmen Conductora' });
-    const { status, body: route } = await driver.post('/routes', { ...ROUTE, ...changes });
+    const { status, body: route } = await driver.post('/routes', {
+      ...ROUTE,
+      ...changes,
+    });
     if (status !== 201) throw new Error(JSON.stringify(route));
     const url = `/routes/${route.id}`;
     const ask = (passenger: TestTeacher, trip: object = {}) =>
@@ -47,8 +50,10 @@ export function ridesOf({ teacher }: Pick<TestServer, 'teacher'>) {
       await answer(booking.id, 'accepted');
       return booking;
     };
-    const read = async (query = '') => (await driver.get(`${url}?${query}`)).body;
-    const edit = (fields: object) => driver.put(url, { ...ROUTE, ...changes, ...fields });
+    const read = async (query = '') =>
+      (await driver.get(`${url}?${query}`)).body;
+    const edit = (fields: object) =>
+      driver.put(url, { ...ROUTE, ...changes, ...fields });
     return { driver, route, url, ask, answer, pending, accepted, read, edit };
   };
 }
@@ -62,4 +67,6 @@ export const statesOf = async (who: TestTeacher, role = 'passenger') =>
   (await who.getAll(`/bookings?role=${role}`)).map(booking => booking.state);
 
 export const noticesOf = async (who: TestTeacher) =>
-  (await who.getAll('/notifications')).map(({ kind, title }) => `${kind}: ${title}`);
+  (await who.getAll('/notifications')).map(
+    ({ kind, title }) => `${kind}: ${title}`
+  );
