@@ -40,6 +40,7 @@ const config: ExpoConfig = {
         locationWhenInUsePermission:
           'Trayecto usa tu ubicación solo para buscar rutas cerca de ti.',
         locationAlwaysPermission: false,
+        motionUsagePermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },
     ],

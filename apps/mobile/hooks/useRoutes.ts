@@ -18,7 +18,7 @@ import { useWrite, type Write } from './useWrite';
 export const RIDES_KEY = ['rides'];
 const LISTS_KEY = [...RIDES_KEY, 'routes'];
 
-export type RouteFilters = Omit<RouteSearch, 'cursor' | 'limit'>;
+export type RouteFilters = Partial<Omit<RouteSearch, 'cursor' | 'limit'>>;
 
 export function useRouteSearch(filters: RouteFilters): PagedQuery<Route> {
   return usePagedQuery({

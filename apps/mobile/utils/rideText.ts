@@ -1,5 +1,5 @@
 import { t } from 'i18next';
-import type { Day } from '@trayecto/domain/common/day';
+import { addDays, type Day } from '@trayecto/domain/common/day';
 import type { Booking } from '@trayecto/domain/rides/booking';
 import { formatEuros } from '@trayecto/domain/rides/cost';
 import type { Leg, Route } from '@trayecto/domain/rides/route';
@@ -15,6 +15,12 @@ export const dotted = (...parts: (string | null)[]): string =>
 export const shortDay = (day: Day): string =>
   capitalise(formatDay(day, 'EEE d MMM'));
 
+const A_SUNDAY = '2023-01-01';
+
+/** `Lun` for 1. */
+export const weekdayName = (weekday: number): string =>
+  capitalise(formatDay(addDays(A_SUNDAY, weekday), 'EEE'));
+
 /** `Ida 07:30` */
 export const legAt = (leg: Leg, time: string): string =>
   `${t(`rides.direction.${leg}`)} ${time}`;
@@ -27,7 +33,7 @@ export const timesOf = (route: Route): string =>
 export function weekdaysOf({ weekdays }: Route): string {
   if (weekdays.length === WEEKDAYS.length) return t('rides.everyWeekday');
   return WEEKDAYS.filter(day => weekdays.includes(day))
-    .map(day => t(`rides.weekday.${day}`))
+    .map(weekdayName)
     .join(', ');
 }
 

@@ -48,7 +48,7 @@ export function BookingCard({ booking, role }: BookingCardProps): ReactElement {
             </Row>
           </Column>
         </Touchable>
-        {routeId && (
+        {routeId && name && (
           <IconButton
             icon="message-text-outline"
             tone="accent"

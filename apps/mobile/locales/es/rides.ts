@@ -1,7 +1,6 @@
 export const rides = {
   direction: { to_school: 'Ida', return: 'Vuelta', both: 'Ida y vuelta' },
   directionLabel: 'Sentido',
-  weekday: { 1: 'Lun', 2: 'Mar', 3: 'Mié', 4: 'Jue', 5: 'Vie' },
   everyWeekday: 'De lunes a viernes',
   status: { full: 'Completa', closed: 'Cerrada' },
   freeSeats_zero: 'Sin plazas',

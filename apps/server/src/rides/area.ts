@@ -1,6 +1,6 @@
 import type { Area } from '../platform/area';
 import { bookingEndpoints } from './bookingEndpoints';
-import { withdrawTeacher } from './closeRoute';
+import { eraseTeacher, withdrawTeacher } from './closeRoute';
 import { listBookings } from './findBookings';
 import { listOwnRoutes } from './findRoutes';
 import { routeEndpoints } from './routeEndpoints';
@@ -12,7 +12,7 @@ export const ridesArea: Area = {
     routeEndpoints(app, ctx);
     bookingEndpoints(app, ctx);
   },
-  erase: (ctx, _tx, uid) => withdrawTeacher(ctx, uid),
+  erase: (ctx, _tx, uid) => eraseTeacher(ctx, uid),
   suspend: (ctx, tx, uid) => withdrawTeacher({ ...ctx, db: tx }, uid),
   export: async (ctx, uid) => ({
     routes: (await listOwnRoutes(ctx, uid, EVERYTHING)).items,

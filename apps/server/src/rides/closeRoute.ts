@@ -63,3 +63,9 @@ export async function withdrawTeacher(
   await endBookings(ctx, seats, 'cancelled');
   for (const booking of seats) await announce(ctx, 'cancelled', booking);
 }
+
+export async function eraseTeacher(ctx: Context, uid: string): Promise<void> {
+  await withdrawTeacher(ctx, uid);
+  // Left to the cascade, emptying a booking's driver would trip on its deleted route.
+  await ctx.db.delete(routes).where(eq(routes.driverUid, uid));
+}

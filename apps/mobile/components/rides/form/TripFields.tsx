@@ -4,7 +4,7 @@ import { directionSchema, MAX_SEATS } from '@trayecto/domain/rides/route';
 import { ChoiceField, MultiChoiceField } from '@/components/fields/ChoiceField';
 import { DateField } from '@/components/fields/DateField';
 import { TextField } from '@/components/fields/TextField';
-import { WEEKDAYS } from '@/utils/rideText';
+import { weekdayName, WEEKDAYS } from '@/utils/rideText';
 import type { RouteFormState } from './routeValues';
 
 const SEAT_OPTIONS = Array.from({ length: MAX_SEATS }, (_, at) => ({
@@ -42,7 +42,7 @@ export function TripFields({ form }: { form: RouteFormState }): ReactElement {
         label={t('rides.form.weekdays')}
         options={WEEKDAYS.map(value => ({
           value,
-          label: t(`rides.weekday.${value}`),
+          label: weekdayName(value),
         }))}
         {...form.field('weekdays')}
       />
