@@ -193,10 +193,61 @@ CREATE TABLE "notifications" (
 	CONSTRAINT "notifications_uid_number_pk" PRIMARY KEY("uid","number")
 );
 --> statement-breakpoint
+CREATE TABLE "schools" (
+	"code" text PRIMARY KEY NOT NULL,
+	"kind" text NOT NULL,
+	"name" text NOT NULL,
+	"locality" text NOT NULL,
+	"municipality" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"revision" serial NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rate_limits" (
 	"key_hash" text PRIMARY KEY NOT NULL,
 	"count" integer NOT NULL,
 	"resets_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "bookings" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"route_id" uuid,
+	"driver_uid" uuid,
+	"passenger_uid" uuid NOT NULL,
+	"stop_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"direction" text NOT NULL,
+	"state" text NOT NULL,
+	"departs_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "route_keys" (
+	"key" text NOT NULL,
+	"depart_time" text NOT NULL,
+	"route_id" uuid NOT NULL,
+	CONSTRAINT "route_keys_key_depart_time_route_id_pk" PRIMARY KEY("key","depart_time","route_id")
+);
+--> statement-breakpoint
+CREATE TABLE "routes" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"driver_uid" uuid NOT NULL,
+	"origin_label" text NOT NULL,
+	"school_name" text NOT NULL,
+	"municipality" text,
+	"school_point" jsonb,
+	"direction" text NOT NULL,
+	"weekdays" jsonb NOT NULL,
+	"depart_time" text NOT NULL,
+	"return_time" text,
+	"seats" integer NOT NULL,
+	"cost_cents" integer NOT NULL,
+	"stops" jsonb NOT NULL,
+	"is_closed" boolean DEFAULT false NOT NULL,
+	"keys" text[] NOT NULL,
+	"words" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "swap_offers" (
@@ -264,6 +315,11 @@ ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_uid_accounts_uid_fk" FORE
 ALTER TABLE "reports" ADD CONSTRAINT "reports_author_uid_accounts_uid_fk" FOREIGN KEY ("author_uid") REFERENCES "public"."accounts"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notification_counters" ADD CONSTRAINT "notification_counters_uid_accounts_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."accounts"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "notifications" ADD CONSTRAINT "notifications_uid_accounts_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."accounts"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_route_id_routes_id_fk" FOREIGN KEY ("route_id") REFERENCES "public"."routes"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_driver_uid_accounts_uid_fk" FOREIGN KEY ("driver_uid") REFERENCES "public"."accounts"("uid") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "bookings" ADD CONSTRAINT "bookings_passenger_uid_accounts_uid_fk" FOREIGN KEY ("passenger_uid") REFERENCES "public"."accounts"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "route_keys" ADD CONSTRAINT "route_keys_route_id_routes_id_fk" FOREIGN KEY ("route_id") REFERENCES "public"."routes"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "routes" ADD CONSTRAINT "routes_driver_uid_accounts_uid_fk" FOREIGN KEY ("driver_uid") REFERENCES "public"."accounts"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "swap_offers" ADD CONSTRAINT "swap_offers_uid_accounts_uid_fk" FOREIGN KEY ("uid") REFERENCES "public"."accounts"("uid") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "swap_pairs" ADD CONSTRAINT "swap_pairs_lesser_id_swap_offers_id_fk" FOREIGN KEY ("lesser_id") REFERENCES "public"."swap_offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "swap_pairs" ADD CONSTRAINT "swap_pairs_greater_id_swap_offers_id_fk" FOREIGN KEY ("greater_id") REFERENCES "public"."swap_offers"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -292,6 +348,13 @@ CREATE INDEX "reports_by_age" ON "reports" USING btree ("created_at","id");--> s
 CREATE INDEX "reports_by_status" ON "reports" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reports_one_open" ON "reports" USING btree ("target_id","reporter_uid") WHERE "reports"."status" = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "notifications_once" ON "notifications" USING btree ("uid","dedupe_hash") WHERE "notifications"."dedupe_hash" is not null;--> statement-breakpoint
+CREATE INDEX "schools_by_revision" ON "schools" USING btree ("revision");--> statement-breakpoint
+CREATE UNIQUE INDEX "bookings_one_live" ON "bookings" USING btree ("passenger_uid","date","direction") WHERE "bookings"."state" in ('pending', 'accepted');--> statement-breakpoint
+CREATE INDEX "bookings_by_route" ON "bookings" USING btree ("route_id","date");--> statement-breakpoint
+CREATE INDEX "bookings_by_passenger" ON "bookings" USING btree ("passenger_uid","departs_at","id");--> statement-breakpoint
+CREATE INDEX "bookings_by_driver" ON "bookings" USING btree ("driver_uid","departs_at","id");--> statement-breakpoint
+CREATE INDEX "route_keys_by_route" ON "route_keys" USING btree ("route_id");--> statement-breakpoint
+CREATE INDEX "routes_by_driver" ON "routes" USING btree ("driver_uid");--> statement-breakpoint
 CREATE INDEX "swap_offers_by_age" ON "swap_offers" USING btree ("updated_at","id") WHERE "swap_offers"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "swap_offers_by_specialty" ON "swap_offers" USING btree ("body","specialty","updated_at","id") WHERE "swap_offers"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "swap_offers_by_province" ON "swap_offers" USING btree ("province","updated_at","id") WHERE "swap_offers"."status" = 'active';--> statement-breakpoint
