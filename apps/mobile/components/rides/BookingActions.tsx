@@ -21,7 +21,9 @@ export function BookingActions({
   async function cancel(): Promise<void> {
     const isSure = await confirm({
       title: t('rides.booking.cancelTitle'),
-      message: t('rides.booking.cancelMessage', { name: booking.driverName ?? '' }),
+      message: t('rides.booking.cancelMessage', {
+        name: booking.driverName ?? '',
+      }),
       confirmLabel: t('rides.booking.cancel'),
       cancelLabel: t('rides.booking.keep'),
       destructive: true,
