@@ -43,12 +43,12 @@ export function categoryOptions(): { value: CallCategory; label: string }[] {
 export const audienceOf = ({ province }: Call): string =>
   province ? provinceName(province) : t('bulletins.allProvinces');
 
-/** `Sustituciones · Granada · jue 14 ene 2027`, or a news item's date. */
+/** `Sustituciones · Granada · jueves 14 ene 2027`, or a news item's date. */
 export function bylineOf(item: Call | NewsItem): string {
   if (!isCall(item)) return formatInstant(item.publishedAt);
   return [
     t(`bulletins.category.${item.category}`),
     audienceOf(item),
-    formatDay(item.publishedOn, 'EEE d MMM yyyy'),
+    formatDay(item.publishedOn, 'EEEE d MMM yyyy').replaceAll(' ', '\u00a0'),
   ].join(' · ');
 }

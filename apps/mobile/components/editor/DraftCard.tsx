@@ -37,6 +37,7 @@ export function DraftCard({
         >
           <Icon
             name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
+            tone="accent"
           />
         </Touchable>
         <Touchable

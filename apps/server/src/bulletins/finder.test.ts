@@ -12,7 +12,7 @@ const ana = await teacher();
 const OLDEST = "Música en l'Alpujarra: 2026/27, año bilingüe";
 
 // Far more rows than the finder reads before it turns to the index.
-const rows = Array.from({ length: 1500 }, (_, index) => {
+const rows = Array.from({ length: 2600 }, (_, index) => {
   const extra = `${index % 100 ? '' : ' Informática'}${index < 250 ? ' antigua' : ''}`;
   const row = call({
     title: index === 0 ? OLDEST : `Adjudicación ${index}${extra}`,
@@ -38,11 +38,11 @@ it.each([
 });
 
 it.each([
-  ['', 1500],
-  ['%', 1500],
-  ['adjudicacion', 1499],
+  ['', 2600],
+  ['%', 2600],
+  ['adjudicacion', 2599],
   ['antigua', 249],
-  ['informatica', 14],
+  ['informatica', 25],
   ['antigua informatica', 2],
   ['#published', 0],
 ])(

@@ -10,7 +10,7 @@ import { prepared } from '../platform/database/prepared';
 import type { Db } from '../platform/database/types';
 import type { BulletinTable, RowOf } from './tables';
 
-const RECENT_ROWS = sql.raw('600');
+const RECENT_ROWS = sql.raw('2000');
 
 interface Search {
   /** From `termsQuery`. */
