@@ -1,6 +1,5 @@
 import { sql } from 'drizzle-orm';
 import { expect, it } from 'vitest';
-import { notify } from '../notifications/notify';
 import { ANY_MARK, MESSAGE, OWNER_NAME } from './testing/marks';
 import { tablesHolding } from './testing/tables';
 import { fullServer } from './testing/world';
@@ -11,7 +10,6 @@ const { db } = ctx;
 async function livedIn() {
   const world = await populate();
   await ctx.jobs.drain();
-  await notify(ctx, db, [world.owner.uid], { kind: 'message', title: 'Hola' });
   // A job of the owner's that is still waiting when the account goes.
   await world.owner.post('/auth/forgot', { email: world.owner.email });
   return world;
@@ -39,8 +37,6 @@ it('exports everything that the teacher wrote', async () => {
 });
 
 it('leaves no id, name, address or text in any table, but for the messages', async () => {
-  const wroteMessage =
-    (await tablesHolding(db, new RegExp(MESSAGE))).length > 0;
   expect((await owner.delete('/account')).status).toBe(204);
   const traces = new RegExp(
     [
@@ -54,10 +50,9 @@ it('leaves no id, name, address or text in any table, but for the messages', asy
   expect(await tablesHolding(db, traces)).toEqual([]);
   await ctx.jobs.drain();
   expect(await tablesHolding(db, traces)).toEqual([]);
-  if (wroteMessage)
-    expect(await tablesHolding(db, new RegExp(MESSAGE))).toEqual([
-      'public.messages',
-    ]);
+  expect(await tablesHolding(db, new RegExp(MESSAGE))).toEqual([
+    'public.messages',
+  ]);
 });
 
 it("leaves every list of the teacher's partner readable", async () => {

@@ -64,13 +64,12 @@ export async function fullServer() {
     }
 
     for (const fixture of FIXTURES)
-      if (server.app.routeTable.some(({ url }) => url === fixture.needs))
-        await fixture({
-          owner: actor(owner),
-          partner: actor(partner),
-          editor: actor(editor),
-          today: server.clock.today(),
-        });
+      await fixture({
+        owner: actor(owner),
+        partner: actor(partner),
+        editor: actor(editor),
+        today: server.clock.today(),
+      });
     return { owner, partner, editor, calls, ids: [...ids] };
   }
 
