@@ -51,11 +51,9 @@ export const swapOffers = pgTable(
       index('swap_offers_by_specialty')
         .on(body, specialty, updatedAt, id)
         .where(isActive),
+      index('swap_offers_by_code').on(specialty).where(isActive),
       index('swap_offers_by_province')
         .on(province, updatedAt, id)
-        .where(isActive),
-      index('swap_offers_by_target')
-        .using('gin', table.desiredProvinces)
         .where(isActive),
       index('swap_offers_by_serial')
         .on(body, specialty, serial)
@@ -92,6 +90,7 @@ export const swapWishes = pgTable(
   },
   ({ offerId, target, uid, body, specialty, kind, updatedAt, ...where }) => [
     primaryKey({ columns: [offerId, target] }),
+    index('swap_wishes_by_age').on(target, updatedAt, offerId),
     ...(['province', 'place'] as const).map(by =>
       index(`swap_wishes_by_${by}`).on(
         body,

@@ -23,7 +23,6 @@ const STEPS_PER_KIND = 10_000;
  * of post and place; the index holds each shelf freshest first, and shelves are
  * opened in turn only until the page is full.
  */
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle derives row types from the builder's inferred type.
 const shelvedBy = (by: 'province' | 'place') => (db: Db) => {
   const shelves = sql`(
     select kind, place, kind_step + place_rank as step

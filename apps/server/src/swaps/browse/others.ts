@@ -1,13 +1,12 @@
 import type { OfferFilter } from '@trayecto/domain/swaps/finding';
-import { and, arrayContains, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../../platform/context';
 import { selectNamed } from '../offer/store';
-import { swapOffers, type OfferRow } from '../tables';
+import { swapOffers, swapWishes, type OfferRow } from '../tables';
 import { isOfferShown, viewerOf } from '../visible';
 import { LAST_STEP, TOP, type Position, type Ranked } from './position';
 
-const { id, body, specialty, province, desiredProvinces, updatedAt } =
-  swapOffers;
+const { body, specialty, province, desiredProvinces } = swapOffers;
 
 const isNoMatchOf = (mine: OfferRow): SQL =>
   sql`not (${body} = ${mine.body} and ${specialty} = ${mine.specialty}
@@ -24,7 +23,16 @@ export async function readOthers(
 ): Promise<Ranked[]> {
   const [, afterInstant, afterId] =
     after?.[0] === LAST_STEP ? after : [LAST_STEP, ...TOP];
-  const offers = await selectNamed(ctx.db)
+  const named = selectNamed(ctx.db).$dynamic();
+  // The offers that want a province are indexed, in order, as its wishes.
+  const [source, updatedAt, id] = filter.targetProvince
+    ? [
+        named.innerJoin(swapWishes, eq(swapWishes.offerId, swapOffers.id)),
+        swapWishes.updatedAt,
+        swapWishes.offerId,
+      ]
+    : [named, swapOffers.updatedAt, swapOffers.id];
+  const offers = await source
     .where(
       and(
         isOfferShown,
@@ -34,7 +42,7 @@ export async function readOthers(
         filter.specialty ? eq(specialty, filter.specialty) : undefined,
         filter.province ? eq(province, filter.province) : undefined,
         filter.targetProvince
-          ? arrayContains(desiredProvinces, [filter.targetProvince])
+          ? eq(swapWishes.target, filter.targetProvince)
           : undefined
       )
     )
