@@ -357,9 +357,10 @@ CREATE INDEX "route_keys_by_route" ON "route_keys" USING btree ("route_id");--> 
 CREATE INDEX "routes_by_driver" ON "routes" USING btree ("driver_uid");--> statement-breakpoint
 CREATE INDEX "swap_offers_by_age" ON "swap_offers" USING btree ("updated_at","id") WHERE "swap_offers"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "swap_offers_by_specialty" ON "swap_offers" USING btree ("body","specialty","updated_at","id") WHERE "swap_offers"."status" = 'active';--> statement-breakpoint
+CREATE INDEX "swap_offers_by_code" ON "swap_offers" USING btree ("specialty") WHERE "swap_offers"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "swap_offers_by_province" ON "swap_offers" USING btree ("province","updated_at","id") WHERE "swap_offers"."status" = 'active';--> statement-breakpoint
-CREATE INDEX "swap_offers_by_target" ON "swap_offers" USING gin ("desired_provinces") WHERE "swap_offers"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "swap_offers_by_serial" ON "swap_offers" USING btree ("body","specialty","serial") WHERE "swap_offers"."status" = 'active';--> statement-breakpoint
 CREATE INDEX "swap_pairs_by_greater" ON "swap_pairs" USING btree ("greater_id");--> statement-breakpoint
+CREATE INDEX "swap_wishes_by_age" ON "swap_wishes" USING btree ("target","updated_at","offer_id");--> statement-breakpoint
 CREATE INDEX "swap_wishes_by_province" ON "swap_wishes" USING btree ("body","specialty","target","province","kind","updated_at","offer_id","uid");--> statement-breakpoint
 CREATE INDEX "swap_wishes_by_place" ON "swap_wishes" USING btree ("body","specialty","target","place","kind","updated_at","offer_id","uid");
