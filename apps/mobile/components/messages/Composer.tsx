@@ -70,7 +70,10 @@ export function Composer({ id }: { id: string }): ReactElement {
           onChange={text => saveDraft(id, text)}
           multiline
           {...Platform.select({ web: { rows: 1 } })}
-          style={[styles.box, { backgroundColor: palette.raised }]}
+          style={[
+            styles.box,
+            { backgroundColor: palette.raised, outlineColor: palette.primary },
+          ]}
         />
         <Touchable
           aria-label={t('messages.send')}

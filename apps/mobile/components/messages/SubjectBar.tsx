@@ -24,8 +24,6 @@ export function SubjectBar({
   const { icon, path } = SUBJECTS[contextType];
   const { title, hasEnded, linkId } = subject;
   const tone = hasEnded ? 'warning' : 'accent';
-  // Both lines are capped, to leave the messages room above the keyboard.
-  const line = { numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
   return (
     <Touchable
       onPress={
@@ -35,12 +33,14 @@ export function SubjectBar({
     >
       <Icon name={icon} size={20} tone={tone} />
       <Column fill>
-        <AppText variant="caption" tone={tone} {...line}>
-          {t(`messages.${hasEnded ? 'ended' : 'subject'}.${contextType}`)}
-        </AppText>
-        <AppText variant="label" {...line}>
+        <AppText variant="label" numberOfLines={2} maxFontSizeMultiplier={1.3}>
           {title}
         </AppText>
+        {hasEnded && (
+          <AppText variant="caption" tone={tone} maxFontSizeMultiplier={1.3}>
+            {t(`messages.ended.${contextType}`)}
+          </AppText>
+        )}
       </Column>
       {linkId && <Icon name="chevron-right" size={20} tone="muted" />}
     </Touchable>

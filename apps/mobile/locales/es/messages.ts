@@ -3,7 +3,7 @@ export const messages = {
   conversation: 'Conversación',
   empty: 'Aún no tienes conversaciones',
   emptyMessage:
-    'Escribe a otro docente desde su oferta de permuta o desde un viaje, y seguiréis hablando aquí.',
+    'Escribe a otro docente desde su oferta de permuta o desde un viaje.',
   findSwaps: 'Buscar permutas',
   unread: '{{count}} sin leer',
   tabUnread: 'Mensajes, {{count}} sin leer',

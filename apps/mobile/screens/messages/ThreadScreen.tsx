@@ -2,10 +2,10 @@ import type { Message } from '@trayecto/domain/messages/message';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SubjectBar } from '@/components/messages/SubjectBar';
 import { ThreadBody } from '@/components/messages/ThreadBody';
 import { ThreadFooter } from '@/components/messages/ThreadFooter';
 import { ThreadSkeleton } from '@/components/messages/ThreadSkeleton';
+import { UnderSubject } from '@/components/messages/UnderSubject';
 import { SafetySheet } from '@/components/moderation/SafetySheet';
 import { AppText } from '@/components/ui/AppText';
 import { Block } from '@/components/ui/Block';
@@ -42,8 +42,7 @@ export default function ThreadScreen(): ReactElement {
     >
       <QueryView query={heading} skeleton={<ThreadSkeleton />}>
         {shown => (
-          <>
-            <SubjectBar conversation={shown} />
+          <UnderSubject conversation={shown}>
             <QueryView query={thread} skeleton={<ThreadSkeleton />}>
               {loaded => (
                 <ThreadBody
@@ -54,7 +53,7 @@ export default function ThreadScreen(): ReactElement {
                 />
               )}
             </QueryView>
-          </>
+          </UnderSubject>
         )}
       </QueryView>
       {other?.uid && (
