@@ -144,3 +144,23 @@ test('a thread outlives its offer and its other member', async ({
   await expect(bubble(page, 'Al final me quedo')).toBeVisible();
   await expect(messageBox(page)).toHaveCount(0);
 });
+
+test('a new message does not move a teacher who is reading back', async ({
+  page,
+  teacher,
+}) => {
+  const { ana, blas, path, say } = await twoTalking(teacher);
+  for (let line = 1; line <= 30; line++) await say(blas, `Línea ${line}`);
+  await page.clock.install();
+  await openAs(page, ana, path);
+  await bubble(page, 'Línea 12').scrollIntoViewIfNeeded();
+  await expect(button(page, 'Ir al último mensaje')).toBeVisible();
+  const { y } = await bubble(page, 'Línea 12').boundingBox();
+
+  await say(blas, 'Recién\nllegado');
+  await page.clock.fastForward(10_000);
+  await expect(button(page, /^Mensajes nuevos$/)).toHaveCount(1);
+  expect((await bubble(page, 'Línea 12').boundingBox()).y).toBeCloseTo(y, -1);
+  await button(page, /^Mensajes nuevos$/).click();
+  await expect(bubble(page, 'Recién llegado')).toBeInViewport();
+});
