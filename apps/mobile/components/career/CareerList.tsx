@@ -6,6 +6,7 @@ import {
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column } from '@/components/ui/Layout';
+import { ListCell } from '@/components/ui/ListCell';
 import { space } from '@/theme/tokens';
 
 interface CareerListProps<Item> extends FlashListProps<Item> {
@@ -20,6 +21,7 @@ export function CareerList<Item>({
 }: CareerListProps<Item>): ReactElement {
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}

@@ -7,6 +7,7 @@ import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { space } from '@/theme/tokens';
 import { Button } from './Button';
 import { Column } from './Layout';
+import { ListCell } from './ListCell';
 import { QueryPlaceholder } from './QueryView';
 
 interface PagedListProps<Item> {
@@ -38,6 +39,7 @@ export function PagedList<Item>({
   };
   return (
     <FlashList
+      CellRendererComponent={ListCell}
       data={query.data}
       keyExtractor={keyOf}
       renderItem={({ item }) => (

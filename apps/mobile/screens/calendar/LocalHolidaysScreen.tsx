@@ -13,6 +13,7 @@ import { SearchField } from '@/components/fields/SearchField';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Layout';
+import { ListCell } from '@/components/ui/ListCell';
 import { Pills } from '@/components/ui/Pills';
 import { QueryPlaceholder } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
@@ -52,6 +53,7 @@ export default function LocalHolidaysScreen(): ReactElement {
       }
     >
       <FlashList
+        CellRendererComponent={ListCell}
         data={byTown(query.data?.items ?? [], search)}
         keyExtractor={holiday => holiday.id}
         renderItem={({ item }) => <LocalHolidayRow holiday={item} />}
