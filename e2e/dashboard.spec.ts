@@ -11,6 +11,7 @@ test('the cards follow the status, the moment it changes', async ({
   await expect(titles(page)).toContainText([
     'Puesto actual',
     'Próximo festivo',
+    'Viajes de hoy',
     'Convocatorias',
   ]);
   await expect(titles(page).first()).toHaveText('Puesto actual');

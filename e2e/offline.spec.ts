@@ -96,6 +96,7 @@ test('writes are disabled with "Sin conexión"', async ({ page, sample }) => {
     ['/settings/password', ''],
     ['/editor/holidays', 'Añadir un festivo'],
     ['/editor/holidays/new', 'Guardar'],
+    ['/rides/edit', 'Publicar'],
     ['/settings', 'Eliminar'],
   ])
     await test.step(path, async () => {

@@ -17,7 +17,7 @@ type CardName =
   | 'publication'
   | 'swaps';
 
-export const CARDS: Partial<Record<CardName, ComponentType>> = {
+export const CARDS: Record<CardName, ComponentType> = {
   calls: CallsCard,
   currentPost: CurrentPostCard,
   holidays: HolidaysCard,

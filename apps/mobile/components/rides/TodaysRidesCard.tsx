@@ -10,7 +10,7 @@ import { QueryPlaceholder } from '@/components/ui/QueryView';
 import { useBookings } from '@/hooks/useBookings';
 import { useOwnRoutes } from '@/hooks/useRoutes';
 import { useToday } from '@/hooks/useToday';
-import { destinationOf, dotted, journeyOf, legAt } from '@/utils/rideText';
+import { destinationOf, journeyOf, legAt } from '@/utils/rideText';
 import { StateBadge } from './StateBadge';
 
 export function TodaysRidesCard(): ReactElement {
@@ -59,10 +59,7 @@ export function TodaysRidesCard(): ReactElement {
             title={legAt(ride.direction, ride.time)}
             onPress={openInbox}
           >
-            {dotted(
-              destinationOf(ride.route),
-              t('rides.today.passengers', { count: ride.passengers })
-            )}
+            {`${destinationOf(ride.route)}\n${t('rides.today.passengers', { count: ride.passengers })}`}
           </Block>
         )
       )}

@@ -41,7 +41,10 @@ export const rides = {
     nextDay: 'Día siguiente',
     stops: 'Paradas',
     question: { to_school: '¿Dónde subes?', return: '¿Dónde bajas?' },
-    request: 'Pedir plaza en {{stop}}',
+    request: {
+      to_school: 'Pedir plaza en {{stop}}',
+      return: 'Pedir plaza hasta {{stop}}',
+    },
     noSeats: 'No quedan plazas. Prueba otro día u otro sentido.',
     noTrips: 'Ese día ya no hay viajes. Elige otro.',
     booked: 'Has pedido plaza para este día',

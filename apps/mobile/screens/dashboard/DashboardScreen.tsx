@@ -19,7 +19,7 @@ export default function DashboardScreen(): ReactElement {
       <HeroCard />
       {CARD_ORDER[status].map(name => {
         const DashboardCard = CARDS[name];
-        return DashboardCard && <DashboardCard key={name} />;
+        return <DashboardCard key={name} />;
       })}
     </Screen>
   );

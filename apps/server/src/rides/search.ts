@@ -36,6 +36,7 @@ const suits = sql`
   and route.driver_uid not in ${blockedUids(given('uid'))}`;
 
 // The scalar subquery makes it walk the index, whatever the statistics say.
+// Each key's routes come in order, and sorting them again would read further keys.
 const hits = sql`(
   select wanted.rank, filed.depart_time, filed.route_id
   from unnest(${keys}) with ordinality as wanted (key, rank)
@@ -50,7 +51,7 @@ const hits = sql`(
     limit ${given('rows')}
   ) as filed
   where wanted.rank >= ${given('rank')}
-  order by wanted.rank, filed.depart_time, filed.route_id
+  order by wanted.rank
   limit ${given('rows')}
 ) as hit`;
 

@@ -26,8 +26,8 @@ export function availabilityOf(
   const free: AcceptedCount = (date, leg) =>
     Math.max(0, route.seats - accepted(date, leg));
   const coming = nextDepartures(route, now);
-  // A round trip starts with the way out.
-  const wanted = asked.direction && legsOf(asked.direction)[0];
+  // Once today's way out has left, only a search for the way back means today.
+  const [wanted] = legsOf(asked.direction ?? route.direction);
   const next = coming.find(each => each.direction === wanted) ?? coming[0]!;
   const date = asked.date ?? next.date;
   if (route.isClosed)

@@ -62,7 +62,7 @@ export function RequestBar({
     <>
       <FieldError message={isFull ? t('rides.route.noSeats') : undefined} />
       <Button
-        label={t('rides.route.request', { stop: stop.label })}
+        label={t(`rides.route.request.${legs[0]!}`, { stop: stop.label })}
         disabled={isFull}
         loading={request.isPending}
         onPress={() =>

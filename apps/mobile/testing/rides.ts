@@ -1,0 +1,35 @@
+const stop = (order: number, label: string, lat: number, lng: number) => ({
+  id: `stop-${order}`,
+  routeId: 'ruta',
+  order,
+  label,
+  lat,
+  lng,
+  offsetMin: 10 * order,
+});
+
+export const ROUTE = {
+  id: 'ruta',
+  driverUid: 'carmen',
+  driverName: 'Carmen',
+  originLabel: 'Granada',
+  schoolName: 'CEIP Las Dunas',
+  municipality: '18140',
+  municipalityName: 'Motril',
+  schoolPoint: { lat: 36.75, lng: -3.52 },
+  direction: 'to_school',
+  weekdays: [1, 2, 3, 4, 5],
+  departTime: '07:30',
+  returnTime: null,
+  seats: 3,
+  costPerTrip: 2.5,
+  status: 'open',
+  stops: [
+    stop(0, 'Granada', 37.19, -3.61),
+    stop(1, 'Armilla', 37.14, -3.62),
+    stop(2, 'Dúrcal', 36.99, -3.57),
+  ],
+  date: '2027-01-18',
+  freeSeats: 3,
+  trips: [{ direction: 'to_school', time: '07:30', freeSeats: 3 }],
+};
