@@ -8,7 +8,11 @@ const project = platform => ({
   setupFiles: ['<rootDir>/testing/nativeModules.ts'],
   setupFilesAfterEnv: ['<rootDir>/testing/setup.ts'],
   resolver: 'react-native-worklets/jest/resolver.js',
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/$1',
+    // The source, as Metro takes it: the built copy has no worklets.
+    '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src',
+  },
   transformIgnorePatterns: [
     '/node_modules/(?!(.*react-native.*|expo|@expo|standard-navigation|@shopify|@gorhom))',
   ],

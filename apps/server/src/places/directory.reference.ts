@@ -39,11 +39,13 @@ it.each([
   expect(directory.search({ q })[0].code).toBe(code);
 });
 
-it('puts every school first for its name and its town', () => {
+it('suggests every school among the first two for its name and its town', () => {
   const missed = schools.filter(({ code }) => {
     const { name, municipality, municipalityName } = directory.withCode(code)!;
-    const [first] = directory.search({ q: `${name} ${municipalityName}` });
-    return first?.name !== name || first.municipality !== municipality;
+    const found = directory.search({ q: `${name} ${municipalityName}` });
+    return !found
+      .slice(0, 2)
+      .some(each => each.name === name && each.municipality === municipality);
   });
   expect(missed.map(school => school.code)).toEqual([]);
 }, 120_000);

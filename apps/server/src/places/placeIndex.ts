@@ -25,6 +25,8 @@ export interface PlaceIndex {
 interface Entry {
   place: Place;
   shortKey: string;
+  /** A school's name and then its town's. */
+  keyWithTown: string;
   names: string[];
   keys: string[];
   /** Every word of its name and its town's, each after a space. */
@@ -43,6 +45,7 @@ function toEntry({
     names: variants.map(name => wordsOf(name).join(' ')),
     keys: variants.map(nameKey),
     shortKey: nameKey(shortName),
+    keyWithTown: nameKey(`${place.name} ${place.municipalityName}`),
     words: ` ${wordsOf(`${place.name} ${place.municipalityName} ${otherWords}`).join(' ')}`,
     isInLaunchRegion: findProvince(place.province)?.region === LAUNCH_REGION,
   };
@@ -50,12 +53,12 @@ function toEntry({
 
 /** Lower is better: the very name, the name but for articles, its start, the same without the kind. */
 function nameRank(
-  { names, keys, shortKey }: Entry,
+  { names, keys, shortKey, keyWithTown }: Entry,
   name: string,
   key: string
 ): number {
   if (names.includes(name)) return 0;
-  if (keys.includes(key)) return 1;
+  if (keys.includes(key) || keyWithTown === key) return 1;
   const starts =
     names.some(each => each.startsWith(name)) ||
     keys.some(each => each.startsWith(key));

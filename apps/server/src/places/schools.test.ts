@@ -97,6 +97,15 @@ describe('a running server', () => {
     expect(await search('garza real')).toHaveLength(1);
   });
 
+  it('prefers a name and its town to a longer name in that town', async () => {
+    const school = read(published).schools[1];
+    await saveSchools(ctx.db, [
+      { ...school, code: '29990010', name: 'Los Álamos II' },
+      { ...school, code: '29990011', name: 'Los Álamos' },
+    ]);
+    expect((await search('ies alamos malaga'))[0].code).toBe('29990011');
+  });
+
   it.each([
     ['ejido', 'El Ejido'],
     ['eoi ejido', 'E.O.I. El Ejido'],

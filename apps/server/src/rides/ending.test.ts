@@ -36,7 +36,7 @@ it('closes a route: cancels, tells each passenger once, and takes nothing more',
   const { driver, route, url, ask, accepted, edit } = await ride();
   const { passenger } = await accepted();
   await ask(passenger, { direction: 'return' });
-  for (const _twice of [1, 2])
+  for (let tap = 0; tap < 2; tap++)
     expect((await driver.post(`${url}/close`)).body.status).toBe('closed');
   expect(await statesOf(passenger)).toEqual(['cancelled', 'cancelled']);
   expect(await noticesOf(passenger)).toEqual([
