@@ -25,7 +25,7 @@ export interface SearchPlan {
 }
 
 /** Enough to tell a rare word from one such as "ies". */
-const COUNTED_ROUTES = 300;
+const COUNTED_ROUTES = 100;
 
 const rarestKey = prepared(db =>
   db
@@ -34,7 +34,7 @@ const rarestKey = prepared(db =>
     .orderBy(
       sql`(select count(*) from (
         select from ${routeKeys} where key = candidate
-        order by depart_time limit ${sql.raw(String(COUNTED_ROUTES))}) as some_routes)`
+        limit ${sql.raw(String(COUNTED_ROUTES))}) as some_routes)`
     )
     .limit(1)
     .prepare('rarest_route_key')
