@@ -55,7 +55,7 @@ test('the estimate, the trienio and the chart, which also reads as a list', asyn
   await button(page, 'Cursos y trienios').click();
   await expect(text(page, /trienio hacia el 30 ago 2028/)).toBeVisible();
   await expect(
-    page.getByRole('img', { name: '2025/26: 365 días, 2026/27: 134 días' })
+    page.getByRole('img', { name: '2026/27: 134 días, 2025/26: 365 días' })
   ).toBeVisible();
   await button(page, 'Ver como lista').click();
   await expect(text(page, /^Curso 2026\/27134 días$/)).toBeVisible();
@@ -76,7 +76,7 @@ test('appointments that do not count are pointed out, and one tap adds them', as
   await expect(button(page, /Total por revisar/)).toBeVisible();
   await openTab(page, 'Carrera');
   await expect(text(page, '2 nombramientos no cuentan')).toBeVisible();
-  await expect(text(page, /Sumarían 50 días/)).toBeVisible();
+  await expect(text(page, /tendrías 50 días más/)).toBeVisible();
   await button(page, 'Añadir como periodos').click();
 
   await expect(total(page)).toHaveText(days(60));

@@ -37,6 +37,7 @@ export async function addRecords(teacher, ...records: object[]) {
 }
 
 export async function syncAs(page: Page, practiceAccount: string) {
+  await button(page, 'Probar más casos').click();
   await pill(page, practiceAccount).click();
   await button(page, /Sincronizar ahora|Reintentar/).click();
 }

@@ -44,11 +44,11 @@ function controlsFor(client: QueryClient): SyncControls {
     onStage('connecting');
     const outcome = await run();
     if (!outcome) return;
-    const reload = (queryKey: string[]): Promise<void> =>
-      client.invalidateQueries({ queryKey });
-    void reload(RUNS_KEY);
-    void reload(RECORDS_KEY);
-    await reload(REMEMBERED_KEY);
+    await Promise.all(
+      [RUNS_KEY, RECORDS_KEY, REMEMBERED_KEY].map(queryKey =>
+        client.invalidateQueries({ queryKey })
+      )
+    );
     show(outcome);
   }
 

@@ -1,6 +1,24 @@
+import { randomUUID } from 'node:crypto';
 import { ACCOUNT } from './account';
 import { launchApp, storeSession } from './launch';
 import { answerRequests } from './requests';
+
+export const serviceRecord = (
+  startDate: string,
+  endDate: string | null,
+  fields: object = {}
+) => ({
+  id: randomUUID(),
+  type: 'service_period',
+  schoolName: '41011129 - I.E.S. Pablo Picasso',
+  specialty: '',
+  startDate,
+  endDate,
+  source: 'sync',
+  missingSince: null,
+  adjustment: null,
+  ...fields,
+});
 
 export const syncRun = (fields: object = {}) => ({
   id: 'run',

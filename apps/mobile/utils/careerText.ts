@@ -47,10 +47,7 @@ export const withoutCode = (name: string): string =>
 
 /** Spanish shortens "primero" and "tercero" before a noun. */
 export function trienioName({ number }: Trienio): string {
-  const isShortened = [1, 3].includes(number % 10);
-  return t(`career.time.${isShortened ? 'trienioApocopated' : 'trienio'}`, {
-    number,
-  });
+  return t('career.time.trienio', { number, context: String(number) });
 }
 
 export function formatTrienio(next: Trienio): string {

@@ -14,7 +14,7 @@ export function CareerActions(): ReactElement {
   return (
     <>
       <IconButton
-        icon="tray-arrow-down"
+        icon="export-variant"
         label={t('career.export')}
         onPress={() => exporting.run()}
         disabled={exporting.isPending}

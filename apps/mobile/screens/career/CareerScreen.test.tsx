@@ -1,27 +1,15 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { launchCareer } from '@/testing/career';
+import { launchCareer, serviceRecord } from '@/testing/career';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-
-const period = (startDate: string, endDate: string) => ({
-  id: startDate,
-  type: 'service_period',
-  schoolName: '41011129 - I.E.S. Pablo Picasso',
-  specialty: '',
-  startDate,
-  endDate,
-  source: 'sync',
-  missingSince: null,
-  adjustment: null,
-});
 
 const HISTORY = {
   'GET /service-records/all': {
     items: [
-      period('2024-09-05', '2024-09-15'),
-      period('2024-09-01', '2024-09-10'),
+      serviceRecord('2024-09-05', '2024-09-15'),
+      serviceRecord('2024-09-01', '2024-09-10'),
     ],
   },
 };

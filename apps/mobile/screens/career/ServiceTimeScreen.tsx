@@ -47,8 +47,8 @@ export default function ServiceTimeScreen(): ReactElement {
             {career.nextTrienio ? (
               <>
                 <EstimateCard career={career} />
-                <SchoolYearsCard schoolYears={career.schoolYears} />
                 <TrienioCard trienio={career.nextTrienio} />
+                <SchoolYearsCard schoolYears={career.schoolYears} />
               </>
             ) : (
               <EmptyState

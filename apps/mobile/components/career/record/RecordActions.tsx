@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ServiceRecord } from '@trayecto/domain/career/record';
@@ -22,7 +21,6 @@ export function RecordActions({
   const adjust = useAdjustPeriod(record.id);
   const deletion = useDeleteRecord();
   const isManual = record.source === 'manual';
-  const noteLabel = t(`career.record.${record.note ? 'editNote' : 'addNote'}`);
 
   async function remove(): Promise<void> {
     const isSure = await confirm({
@@ -44,17 +42,6 @@ export function RecordActions({
   return (
     <>
       <ListGroup>
-        <ListRow
-          icon={isManual ? 'pencil-outline' : 'note-edit-outline'}
-          title={isManual ? t('common.edit') : noteLabel}
-          onPress={() =>
-            router.push({
-              pathname: '/career/[id]/edit',
-              params: { id: record.id },
-            })
-          }
-          needsNetwork
-        />
         {isCounted(record) && !isManual && !record.endDate && (
           <ListRow
             icon="calendar-end"

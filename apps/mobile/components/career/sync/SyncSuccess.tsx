@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { IndependenceNotice } from '@/components/legal/IndependenceNotice';
 import { Block } from '@/components/ui/Block';
+import { Card } from '@/components/ui/Card';
 import { useCareer } from '@/hooks/useCareer';
 import type { SyncReport } from '@/services/portalSync';
 import { openRecord } from '@/utils/careerNavigation';
 import { ReviewPrompt } from '../total/ReviewPrompt';
+import { TotalFigures } from '../total/TotalFigures';
 import { SyncChanges, SyncTallies } from './SyncChanges';
 import { SYNC_LOOK, TALLIES } from './syncDigest';
 
@@ -23,7 +26,15 @@ export function SyncSuccess({ report }: { report: SyncReport }): ReactElement {
         </Block>
       </View>
       <SyncTallies report={report} />
-      {career && <ReviewPrompt career={career} />}
+      {career && hasSynced && (
+        <>
+          <Card>
+            <TotalFigures career={career} />
+          </Card>
+          <ReviewPrompt career={career} />
+          <IndependenceNotice />
+        </>
+      )}
       <SyncChanges report={report} onOpen={openRecord} />
     </>
   );

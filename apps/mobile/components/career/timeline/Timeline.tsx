@@ -10,7 +10,6 @@ import {
 } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { filterRecords } from '@trayecto/domain/career/filters';
 import type { RecordFilter } from '@trayecto/domain/career/record';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -45,21 +44,16 @@ export function Timeline({
   const summaryHeight = useRef(0);
   const [filter, setFilter] = useState<RecordFilter>({});
   const applied = useDeferredValue(filter);
-  const shown = useMemo(
-    () => filterRecords(career.records, applied, career.today),
+  const { count, items } = useMemo(
+    () => timelineOf(career, applied),
     [career, applied]
   );
-  const items = useMemo(() => timelineOf(shown, career), [shown, career]);
   const renderItem = useCallback(
     ({ item }: { item: TimelineItem }) =>
       item.kind === 'year' ? (
-        <YearHeading schoolYear={item.schoolYear} days={item.days} />
+        <YearHeading item={item} />
       ) : (
-        <TimelineRow
-          record={item.record}
-          isLast={item.isLast}
-          career={career}
-        />
+        <TimelineRow item={item} career={career} />
       ),
     [career]
   );
@@ -98,10 +92,10 @@ export function Timeline({
           />
           <Row wrap style={styles.status}>
             <AppText variant="caption" tone="muted" aria-live="polite">
-              {shown.length === career.recordCount
+              {count === career.recordCount
                 ? all
                 : t('career.timeline.filtered', {
-                    shown: formatCount(shown.length),
+                    shown: formatCount(count),
                     all,
                   })}
             </AppText>

@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ServiceRecord } from '@trayecto/domain/career/record';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/Layout';
@@ -10,23 +9,22 @@ import { tint } from '@/theme/palette';
 import { radius, space } from '@/theme/tokens';
 import type { Career } from '@/utils/career';
 import { openRecord } from '@/utils/careerNavigation';
+import type { RecordItem } from '@/utils/timeline';
 import { RecordHeadline } from '../record/RecordHeadline';
-import { RecordMarks } from '../record/RecordMarks';
 import { TYPE_LOOK } from '../recordTypes';
+import { Companions } from './Companions';
+import { RecordMarks } from './RecordMarks';
 
 interface TimelineRowProps {
-  record: ServiceRecord;
+  item: RecordItem;
   career: Career;
-  /** The line stops at the last record of a school year. */
-  isLast: boolean;
 }
 
 const NODE = 32;
 
 export const TimelineRow = memo(function TimelineRow({
-  record,
+  item: { record, companions, isLast },
   career,
-  isLast,
 }: TimelineRowProps): ReactElement {
   const palette = usePalette();
   const { icon, tone } = TYPE_LOOK[record.type];
@@ -40,19 +38,28 @@ export const TimelineRow = memo(function TimelineRow({
           <View style={[styles.line, { backgroundColor: palette.divider }]} />
         )}
       </View>
-      <Touchable
-        testID="career-record"
-        onPress={() => openRecord(record.id)}
+      <View
         style={[layout.fill, styles.card, { backgroundColor: palette.surface }]}
       >
-        <RecordHeadline record={record} career={career} />
-        {record.note ? (
-          <AppText variant="small" numberOfLines={1} style={styles.note}>
-            {record.note}
-          </AppText>
-        ) : null}
-        <RecordMarks record={record} career={career} />
-      </Touchable>
+        <Touchable
+          testID="career-record"
+          onPress={() => openRecord(record.id)}
+          style={styles.body}
+        >
+          <RecordHeadline record={record} career={career} />
+          {record.note ? (
+            <AppText variant="small" numberOfLines={1} style={styles.note}>
+              {record.note}
+            </AppText>
+          ) : null}
+          <RecordMarks
+            record={record}
+            companions={companions}
+            career={career}
+          />
+        </Touchable>
+        {companions && <Companions records={companions} />}
+      </View>
     </View>
   );
 });
@@ -68,11 +75,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   line: { flex: 1, width: 2 },
-  card: {
-    marginBottom: space.sm,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.block,
-  },
+  card: { marginBottom: space.sm, borderRadius: radius.block },
+  body: { paddingHorizontal: space.md, paddingVertical: space.sm },
   note: { fontStyle: 'italic' },
 });

@@ -5,27 +5,30 @@ import { schoolYearLabel } from '@trayecto/domain/career/schoolYear';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Layout';
 import { space } from '@/theme/tokens';
-import { counted } from '@/utils/careerText';
-
-interface YearHeadingProps {
-  schoolYear: number;
-  /** Served in that year, up to today. */
-  days: number;
-}
+import { formatDays } from '@/utils/careerText';
+import type { YearItem } from '@/utils/timeline';
 
 export function YearHeading({
-  schoolYear,
-  days,
-}: YearHeadingProps): ReactElement {
+  item: { first, last, days },
+}: {
+  item: YearItem;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <Row wrap style={styles.heading}>
       <AppText variant="title" role="heading">
-        {t('career.schoolYear', { label: schoolYearLabel(schoolYear) })}
+        {first === last
+          ? t('career.schoolYear', { label: schoolYearLabel(first) })
+          : t('career.timeline.schoolYears', {
+              first: schoolYearLabel(first),
+              last: schoolYearLabel(last),
+            })}
       </AppText>
-      <AppText variant="label" tone="muted">
-        {t('career.timeline.served', counted(days))}
-      </AppText>
+      {days !== null && (
+        <AppText variant="label" tone="muted">
+          {formatDays(days)}
+        </AppText>
+      )}
     </Row>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
 import { schoolYearLabel } from '@trayecto/domain/career/schoolYear';
 import { AppText } from '@/components/ui/AppText';
@@ -14,43 +14,41 @@ import { LedgerLine } from './LedgerLine';
 
 type Years = Pick<Career, 'schoolYears'>;
 
-const CHART_HEIGHT = 190;
-const BAR_ROOM = 46;
-/** A full year, and room above it for its figure. */
-const TOP_OF_SCALE = 400;
+const BAR_ROOM = 32;
+const CHART_MARGINS = 36;
+/** A full year, and room after it for its figure. */
+const END_OF_SCALE = 400;
 
 function Chart({ schoolYears }: Years): ReactElement {
   const palette = usePalette();
   const [width, setWidth] = useState(0);
-  const fitting = Math.floor(width / BAR_ROOM);
+  const height = schoolYears.length * BAR_ROOM + CHART_MARGINS;
   const inWords = schoolYears
     .map(one => `${schoolYearLabel(one.schoolYear)}: ${formatDays(one.days)}`)
     .join(', ');
   return (
     <View
       testID="career-chart"
-      style={styles.chart}
+      style={{ height }}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
       {width > 0 && (
         <BarChart
           accessibilityLabel={inWords}
           data={schoolYears.map(({ schoolYear, days }) => ({
-            year: schoolYearLabel(schoolYear).slice(2),
+            year: schoolYearLabel(schoolYear),
             days,
           }))}
           xKey="year"
           yKey="days"
           width={width}
-          height={CHART_HEIGHT}
-          scrollable={schoolYears.length > fitting}
-          visiblePoints={fitting}
-          initialIndex="end"
-          yDomain={[0, TOP_OF_SCALE]}
-          barWidthRatio={Math.min(0.7, schoolYears.length / fitting)}
+          height={height}
+          orientation="horizontal"
+          yDomain={[0, END_OF_SCALE]}
+          barWidthRatio={0.6}
           labelStrategy="show"
           showValuesOnTopOfBars
-          showYAxisLabels={false}
+          showXAxisLabels={false}
           showHorizontalGridLines={false}
           theme={{
             background: palette.surface,
@@ -70,13 +68,14 @@ function Chart({ schoolYears }: Years): ReactElement {
 export function SchoolYearsCard({ schoolYears }: Years): ReactElement {
   const { t } = useTranslation();
   const [isList, setList] = useState(false);
+  const newestFirst = [...schoolYears].reverse();
   return (
     <Card icon="chart-bar" title={t('career.time.chart')}>
       <AppText variant="caption" tone="muted">
         {t('career.time.chartHint')}
       </AppText>
       {isList ? (
-        [...schoolYears].reverse().map(({ schoolYear, days }) => (
+        newestFirst.map(({ schoolYear, days }) => (
           <LedgerLine
             key={schoolYear}
             label={t('career.schoolYear', {
@@ -86,7 +85,7 @@ export function SchoolYearsCard({ schoolYears }: Years): ReactElement {
           />
         ))
       ) : (
-        <Chart schoolYears={schoolYears} />
+        <Chart schoolYears={newestFirst} />
       )}
       <Button
         kind="text"
@@ -96,5 +95,3 @@ export function SchoolYearsCard({ schoolYears }: Years): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ chart: { height: CHART_HEIGHT } });

@@ -19,16 +19,19 @@ const TONES = {
 
 interface RecordMarksProps {
   record: ServiceRecord;
+  companions?: ServiceRecord[];
   career: Career;
 }
 
 export function RecordMarks({
   record,
+  companions = [],
   career,
 }: RecordMarksProps): ReactElement | null {
   const { t } = useTranslation();
   const marks = [
-    record.id === career.currentPost?.id && 'current',
+    [record, ...companions].some(one => one === career.currentPost) &&
+      'current',
     career.flags.get(record.id),
     record.missingSince && 'missing',
     record.adjustment,
