@@ -121,3 +121,27 @@ test('with no record for today, the dashboard falls back on the profile', async 
   await openAs(page, await teacher());
   await expect(text(page, 'Sin puesto actual')).toBeVisible();
 });
+
+test('a long history draws few rows, and keeps its place behind a record', async ({
+  page,
+  teacher,
+}) => {
+  const ana = await teacher();
+  const lines = Array.from({ length: 300 }, (_, index) => {
+    const day = `1/${(index % 12) + 1}/${2000 + Math.floor(index / 12)}`;
+    return `IES ${index};${day};${day}`;
+  });
+  await ana.post('/service-records/import', {
+    text: ['Centro;Desde;Hasta', ...lines].join('\n'),
+  });
+  await openAs(page, ana, '/career');
+  await rows(page).first().hover();
+  await page.mouse.wheel(0, 1500);
+  const row = rows(page).filter({ hasText: 'IES 284' });
+  await row.click();
+  await expect(button(page, 'Editar')).toBeVisible();
+  expect(await page.getByTestId('career-record').count()).toBeLessThan(40);
+
+  await button(page, 'Volver').click();
+  await expect(row).toBeInViewport();
+});

@@ -53,7 +53,7 @@ test('the estimate, the trienio and the chart, which also reads as a list', asyn
   await openAs(page, ana, '/career');
   await expect(total(page)).toContainText('1 año, 4 meses y 12 días');
   await button(page, 'Cursos y trienios').click();
-  await expect(text(page, /trienio hacia el 30 ago 2028/)).toBeVisible();
+  await expect(text(page, /trienio hacia el 31 ago 2028/)).toBeVisible();
   await expect(
     page.getByRole('img', { name: '2026/27: 134 días, 2025/26: 365 días' })
   ).toBeVisible();

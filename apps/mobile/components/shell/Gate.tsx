@@ -5,6 +5,7 @@ import type { Account } from '@trayecto/domain/accounts/profile';
 import { useAccount } from '@/hooks/useAccount';
 import { useSession } from '@/services/session';
 import { AccountPlaceholder } from './AccountPlaceholder';
+import { STACK_PROPS } from './stackProps';
 
 function stageOf(account: Account | undefined): string {
   if (!account) return 'welcome';
@@ -30,7 +31,7 @@ export function Gate(): ReactElement | null {
 
   const stage = stageOf(account.data);
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack {...STACK_PROPS}>
       {STAGES.map(name => (
         <Stack.Protected key={name} guard={name === stage}>
           <Stack.Screen name={name} />
