@@ -1,7 +1,6 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import {
   useCallback,
-  useDeferredValue,
   useMemo,
   useRef,
   useState,
@@ -43,10 +42,10 @@ export function Timeline({
   const list = useRef<FlashListRef<TimelineItem>>(null);
   const summaryHeight = useRef(0);
   const [filter, setFilter] = useState<RecordFilter>({});
-  const applied = useDeferredValue(filter);
+  // Not deferred: FlashList breaks when a render that shrinks it is interrupted.
   const { count, items } = useMemo(
-    () => timelineOf(career, applied),
-    [career, applied]
+    () => timelineOf(career, filter),
+    [career, filter]
   );
   const renderItem = useCallback(
     ({ item }: { item: TimelineItem }) =>
