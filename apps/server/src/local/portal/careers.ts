@@ -66,13 +66,11 @@ export function substituteCareer(today: Day): Facts[] {
     ...appointments
       .slice(0, -2)
       .map<Facts>(one => ({ ...one, type: 'service_period' })),
-    ...appointments
-      .slice(-4)
-      .map<Facts>(one => ({
-        ...one,
-        type: 'termination',
-        startDate: one.endDate!,
-      })),
+    ...appointments.slice(-4).map<Facts>(one => ({
+      ...one,
+      type: 'termination',
+      startDate: one.endDate!,
+    })),
   ];
 }
 
