@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { saveFile } from './saveFile';
+import { endSession } from './session';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -9,4 +10,12 @@ it('hands the written file to the share sheet', async () => {
   const [uri, options] = shareAsync.mock.calls[0];
   expect(await new File(uri).text()).toBe('{"año":2027}');
   expect(options.mimeType).toBe('application/json');
+});
+
+it('leaves no export on the phone after a sign-out', async () => {
+  await saveFile('datos.json', '{}', 'application/json');
+  const [uri] = shareAsync.mock.calls[0];
+  expect(new File(uri).exists).toBe(true);
+  await endSession();
+  expect(new File(uri).exists).toBe(false);
 });

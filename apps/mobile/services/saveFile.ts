@@ -1,5 +1,6 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { savedFilesFolder } from './savedFiles';
 
 /** Offers a text file to the teacher, through the system's share sheet. */
 export async function saveFile(
@@ -7,7 +8,9 @@ export async function saveFile(
   text: string,
   mimeType: string
 ): Promise<void> {
-  const file = new File(Paths.cache, name);
+  const folder = savedFilesFolder();
+  folder.create({ idempotent: true });
+  const file = new File(folder, name);
   file.create({ overwrite: true });
   file.write(text);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AppState } from 'react-native';
 import { create } from 'zustand';
+import { discardSavedFiles } from './savedFiles';
 import { SECRET_KEYS } from './secretKeys';
 import { secrets } from './secrets';
 
@@ -28,6 +29,7 @@ let lastWipe: Promise<unknown> = Promise.resolve();
 function wipeDevice(): Promise<unknown> {
   lastWipe = Promise.allSettled([
     lastWipe,
+    discardSavedFiles(),
     ...SECRET_KEYS.map(async key => secrets.remove(key)),
     AsyncStorage.getAllKeys().then(keys =>
       AsyncStorage.multiRemove(
