@@ -68,9 +68,9 @@ const SECTIONS: LegalSection[] = [
     title: 'Qué datos se guardan',
     paragraphs: [
       'Tu correo, una huella irreversible de tu contraseña de Trayecto (o tu identificador de Google), tus sesiones, tu perfil y la versión y fecha de tu aceptación de este aviso.',
-      'Lo que añades: registros de servicio, resultados de tus sincronizaciones, oferta de permuta, rutas, reservas, mensajes, bloqueos y denuncias, además de tus avisos y las convocatorias que has leído.',
-      'Otros docentes ven tu nombre de pila, lo que publicas y lo que les escribes; nunca tu correo ni tu historial. El equipo de edición solo ve un mensaje si alguien lo denuncia.',
-      'Tu ubicación solo se usa cuando pulsas «Cerca de mí» y no se guarda. No hay publicidad ni analítica. Puedes descargarlo todo en Ajustes, con «Descargar mis datos».',
+      'Lo que añades: registros de servicio, resultados de tus sincronizaciones, oferta de permuta, rutas, reservas, mensajes, bloqueos y denuncias, además de tus avisos, el identificador de avisos de tu dispositivo y contadores temporales que frenan los abusos. Lo que has leído solo se anota en tu dispositivo.',
+      'Otros docentes ven tu nombre de pila, lo que publicas y lo que les escribes; nunca tu correo ni tu historial. Si activas la orientación de una permuta, ven solo si se cumple cada condición. El equipo de edición solo ve un mensaje si alguien lo denuncia.',
+      'Tu ubicación solo se usa cuando pulsas «Cerca de mí» y no se guarda. En el teléfono, el mapa lo sirve Apple o Google. No hay publicidad ni analítica. Puedes descargar tus datos en Ajustes, con «Descargar mis datos».',
     ],
   },
   {
@@ -78,7 +78,7 @@ const SECTIONS: LegalSection[] = [
     title: 'Cómo eliminar tu cuenta',
     paragraphs: [
       'En la aplicación, o en su versión web sin instalar nada: inicia sesión y abre Más, Ajustes, «Eliminar mi cuenta». Si no puedes entrar, escribe a quien gestiona esta copia desde el correo de tu cuenta.',
-      'Se borran al momento tu perfil, tus registros, tu oferta, tus rutas y tus reservas. Los mensajes que enviaste quedan en la conversación de la otra persona a nombre de «Usuario eliminado».',
+      'Se borran al momento tu perfil, tus registros, tu oferta, tus rutas y tus reservas. Los mensajes que enviaste quedan en la conversación de la otra persona a nombre de «Usuario eliminado», y las denuncias que hiciste, sin tu nombre ni tu motivo. Las copias de seguridad conservan tus datos hasta que se renuevan.',
     ],
   },
   {
