@@ -27,7 +27,7 @@ test('two teachers talk both ways', async ({ page, otherPage, teacher }) => {
   await expect(messageBox(page)).toBeFocused();
 
   await openAs(otherPage, blas);
-  await openTab(otherPage, 'Mensajes, 2 sin leer');
+  await openTab(otherPage, /2\s*Mensajes/);
   await button(otherPage, /Ana.*Soy Ana.*2 sin leer/).click();
   await expect(bubble(otherPage, '<b>Soy Ana</b>')).toBeVisible();
   await write(otherPage, 'Sigue en pie');
@@ -40,6 +40,9 @@ test('two teachers talk both ways', async ({ page, otherPage, teacher }) => {
   await button(otherPage, 'Volver').click();
   await expect(text(otherPage, 'Tú: Sigue en pie')).toBeVisible();
   await expect(otherPage.getByLabel('sin leer')).toHaveCount(0);
+  await expect(otherPage.locator('[role=tab]', { hasText: /\d/ })).toHaveCount(
+    0
+  );
 });
 
 test('a draft survives leaving and a restart', async ({ page, teacher }) => {

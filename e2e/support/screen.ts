@@ -21,5 +21,5 @@ export const pill = (page: Page, name: Name) =>
 export const heading = (page: Page, name: Name) =>
   page.getByRole('heading', { name });
 
-export const openTab = (page: Page, name: string) =>
+export const openTab = (page: Page, name: Name) =>
   page.getByRole('tab', { name }).click();

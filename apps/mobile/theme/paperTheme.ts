@@ -1,9 +1,5 @@
-import {
-  configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
-  type MD3Theme,
-} from 'react-native-paper';
+import { configureFonts } from 'react-native-paper';
+import type { MD3Theme } from 'react-native-paper/lib/typescript/types';
 import { tint, type Palette } from './palette';
 import { font } from './tokens';
 
@@ -11,15 +7,17 @@ import { font } from './tokens';
 const face = (fontFamily: string) =>
   ({ fontFamily, fontWeight: '400' }) as const;
 
-const fonts: MD3Theme['fonts'] = {
-  ...configureFonts({ config: face(font.regular) }),
-  labelLarge: { ...MD3LightTheme.fonts.labelLarge, ...face(font.medium) },
+const regular = configureFonts({ config: face(font.regular) });
+const fonts = {
+  ...regular,
+  labelLarge: { ...regular.labelLarge, ...face(font.medium) },
 };
 
-export function paperTheme(palette: Palette): MD3Theme {
-  const base = palette.isDark ? MD3DarkTheme : MD3LightTheme;
+/** `base` is passed in because importing Paper's themes bundles the whole library. */
+export function paperTheme(base: MD3Theme, palette: Palette): MD3Theme {
   return {
     ...base,
+    dark: palette.isDark,
     fonts,
     colors: {
       ...base.colors,
@@ -39,6 +37,8 @@ export function paperTheme(palette: Palette): MD3Theme {
       outlineVariant: palette.divider,
       error: palette.danger,
       backdrop: palette.backdrop,
+      inverseSurface: palette.text,
+      inverseOnSurface: palette.background,
       inversePrimary: palette.background,
       elevation: {
         level0: 'transparent',

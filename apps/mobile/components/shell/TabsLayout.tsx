@@ -1,6 +1,7 @@
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { shortCount } from '@/components/messages/UnreadCount';
 import { Icon } from '@/components/ui/Icon';
@@ -31,7 +32,9 @@ export default function TabsLayout(): ReactElement {
   const count = useUnreadCount();
   const unreadBadge = count > 0 && {
     tabBarBadge: shortCount(count),
-    tabBarAccessibilityLabel: t('messages.tabUnread', { count }),
+    // A browser reads the badge by itself, and wants names to match what is shown.
+    tabBarAccessibilityLabel:
+      Platform.OS === 'web' ? undefined : t('messages.tabUnread', { count }),
   };
   return (
     <Tabs

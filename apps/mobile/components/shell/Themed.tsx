@@ -6,7 +6,7 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, useTheme } from 'react-native-paper';
 import { usePalette, useThemeChoice } from '@/hooks/usePalette';
 import { matchSystemControls } from '@/services/systemControls';
 import { paperTheme } from '@/theme/paperTheme';
@@ -14,7 +14,8 @@ import { paperTheme } from '@/theme/paperTheme';
 /** Hands the palette to Paper, to the navigator and to the system's own controls. */
 export function Themed({ children }: PropsWithChildren): ReactElement {
   const palette = usePalette();
-  const paper = useMemo(() => paperTheme(palette), [palette]);
+  const stock = useTheme();
+  const paper = useMemo(() => paperTheme(stock, palette), [stock, palette]);
   const navigation = useMemo(() => {
     const base = palette.isDark ? DarkTheme : DefaultTheme;
     const {
