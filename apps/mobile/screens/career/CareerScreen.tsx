@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddWays } from '@/components/career/AddWays';
 import { CareerActions } from '@/components/career/CareerActions';
@@ -17,6 +17,9 @@ export default function CareerScreen(): ReactElement {
   const query = useCareer();
   const career = query.data;
   const title = t('shell.tabs.career');
+
+  // The tab answers the tap at once, and its list follows in slices.
+  const showsList = useDeferredValue(true, false);
 
   if (!career?.recordCount)
     return (
@@ -40,12 +43,14 @@ export default function CareerScreen(): ReactElement {
 
   return (
     <Screen kind="tab" title={title} actions={<CareerActions />} scroll={false}>
-      <Timeline career={career} onRefresh={query.refetch}>
-        <SyncStatus />
-        <TotalCard career={career} />
-        <TotalWarnings career={career} />
-        <IndependenceNotice />
-      </Timeline>
+      {showsList && (
+        <Timeline career={career} onRefresh={query.refetch}>
+          <SyncStatus />
+          <TotalCard career={career} />
+          <TotalWarnings career={career} />
+          <IndependenceNotice />
+        </Timeline>
+      )}
     </Screen>
   );
 }
