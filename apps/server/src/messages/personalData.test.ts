@@ -111,10 +111,11 @@ describe('deleting an account', () => {
   it('keeps every message that was accepted while it ran', async () => {
     const { ana, blas, url, say } = await twoTalking(server);
     await say(ana, 'Hola');
-    const [, ...sent] = await Promise.all([
+    const [deletion, ...sent] = await Promise.all([
       ana.delete('/account'),
       ...[ana, blas, ana, blas].map(who => say(who, 'A la vez')),
     ]);
+    expect(deletion.status).toBe(204);
     expect(sent.filter(({ status }) => status >= 500)).toEqual([]);
     const accepted = sent.filter(({ status }) => status === 201);
     expect(await blas.getAll(url)).toHaveLength(1 + accepted.length);
