@@ -91,7 +91,7 @@ export async function openJobs(database: Database, log: Log): Promise<Jobs> {
       database.exclusively(async () => {
         for (const job of areas.flatMap(area => area.jobs ?? [])) {
           await boss.createQueue(job.name);
-          registered.push({ job, ctx });
+          registered.push({ job, ctx: { ...ctx, db: database.jobDb } });
         }
       }),
     async send(db, { name }, data) {

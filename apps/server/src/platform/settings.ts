@@ -55,6 +55,11 @@ const environmentSchema = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must be a postgres:// address')
     .optional(),
+  DATABASE_TIMEOUT_SECONDS: z.coerce
+    .number('must be a number from 0 to 600')
+    .min(0)
+    .max(600)
+    .default(8),
   PORTAL_URL: secureUrl.optional(),
   PORTAL_ORIGINS: commaSeparated.pipe(z.array(secureUrl)),
   SYNC_TIMEOUT_SECONDS: z.coerce

@@ -11,7 +11,7 @@ export const OPERATOR = {
 
 export const PORTAL_LOGIN = { username: 'sustituta', password: 'practica' };
 
-/** A TCP relay to a loopback address, which a test can hold or cut. */
+/** A TCP relay to a loopback address, which a test can hold, freeze or cut. */
 export async function relayTo(address: string) {
   const url = new URL(address);
   const { hostname, port } = url;
@@ -41,6 +41,10 @@ export async function relayTo(address: string) {
     url: url.href,
     cut,
     restore: () => listen(Number(url.port)),
+    /** The open connections stay open, and never carry another byte. */
+    freeze() {
+      for (const socket of sockets) socket.unpipe().removeAllListeners('close');
+    },
     /** Stalls new connections until they are released. */
     hold() {
       let release = () => {};

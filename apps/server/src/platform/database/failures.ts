@@ -19,13 +19,19 @@ export const isMissingReference = (error: unknown): boolean =>
 export const isDeadlock = (error: unknown): boolean =>
   driverError(error)?.code === '40P01';
 
-/** Socket errors, and PostgreSQL's classes for connections, resources and shutdown. */
-const OUTAGE_CODES = /^(E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_)|08|53|57)/;
+/** Socket errors; PostgreSQL's for connections, resources, shutdown and timeouts. */
+const OUTAGE_CODES =
+  /^(E(CONN|PIPE|TIMEDOUT|HOST|NET|NOTFOUND|AI_)|08|53|57|25P03)/;
 /** pg gives these no code. */
 const OUTAGE_MESSAGES =
   /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout|Client has encountered a connection error)/;
 
+/** Whether trying later may work. That includes a deadlock that outlasted its retries. */
 export function isOutage(error: unknown): boolean {
   const { code = '', message = '' } = driverError(error) ?? {};
-  return OUTAGE_CODES.test(code) || OUTAGE_MESSAGES.test(message);
+  return (
+    isDeadlock(error) ||
+    OUTAGE_CODES.test(code) ||
+    OUTAGE_MESSAGES.test(message)
+  );
 }

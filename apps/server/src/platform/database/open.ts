@@ -9,7 +9,8 @@ export async function openDatabase(
 ): Promise<Database> {
   if (settings.DATABASE_URL) {
     const { openPostgres } = await import('./postgres');
-    return openPostgres(settings.DATABASE_URL, log);
+    const timeoutMs = Math.ceil(settings.DATABASE_TIMEOUT_SECONDS * 1000);
+    return openPostgres(settings.DATABASE_URL, log, timeoutMs);
   }
   const { openEmbedded } = await import('./embedded');
   return openEmbedded(settings.DATA_DIR);

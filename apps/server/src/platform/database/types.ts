@@ -12,7 +12,10 @@ interface RowsOnly extends PgQueryResultHKT {
 export type Db = PgDatabase<RowsOnly>;
 
 export interface Database {
+  /** Gives up on a query or a transaction after `DATABASE_TIMEOUT_SECONDS`. */
   db: Db;
+  /** For jobs, which may take minutes and must leave requests their connections. */
+  jobDb: Db;
   /** Raw SQL for the job queue; several statements when there are no values. */
   executeSql(text: string, values?: unknown[]): Promise<{ rows: unknown[] }>;
   /** Schema changes, one process at a time. */
