@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListGroup } from '@/components/ui/ListGroup';
+import { InsetGroup } from '@/components/ui/InsetGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import {
   useDeleteAccount,
@@ -27,7 +27,7 @@ export function AccountExits({ title }: { title: string }): ReactElement {
   }
 
   return (
-    <ListGroup title={title}>
+    <InsetGroup title={title}>
       <ListRow
         icon="download-outline"
         title={t('account.export')}
@@ -51,6 +51,6 @@ export function AccountExits({ title }: { title: string }): ReactElement {
         disabled={deletion.isPending}
         needsNetwork
       />
-    </ListGroup>
+    </InsetGroup>
   );
 }

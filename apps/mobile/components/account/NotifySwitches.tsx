@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListGroup } from '@/components/ui/ListGroup';
+import { InsetGroup } from '@/components/ui/InsetGroup';
 import { SwitchRow } from '@/components/ui/ListRow';
 import { useProfile, useSaveProfile } from '@/hooks/useAccount';
 
@@ -15,7 +15,7 @@ export function NotifySwitches(): ReactElement {
   const profile = useProfile();
   const save = useSaveProfile();
   return (
-    <ListGroup title={t('account.notifications')}>
+    <InsetGroup title={t('account.notifications')}>
       {TOPICS.map(({ topic, icon }) => (
         <SwitchRow
           key={topic}
@@ -27,6 +27,6 @@ export function NotifySwitches(): ReactElement {
           needsNetwork
         />
       ))}
-    </ListGroup>
+    </InsetGroup>
   );
 }

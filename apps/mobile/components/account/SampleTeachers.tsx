@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/ui/Avatar';
-import { ListGroup } from '@/components/ui/ListGroup';
+import { InsetGroup } from '@/components/ui/InsetGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useAuthOptions, useSignIn } from '@/hooks/useAuth';
 
@@ -12,7 +12,7 @@ export function SampleTeachers(): ReactElement | null {
   const signIn = useSignIn('sample');
   if (!teachers?.length) return null;
   return (
-    <ListGroup title={t('account.samples')}>
+    <InsetGroup title={t('account.samples')}>
       {teachers.map(({ email, name, description }) => (
         <ListRow
           key={email}
@@ -24,6 +24,6 @@ export function SampleTeachers(): ReactElement | null {
           needsNetwork
         />
       ))}
-    </ListGroup>
+    </InsetGroup>
   );
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListGroup } from '@/components/ui/ListGroup';
+import { InsetGroup } from '@/components/ui/InsetGroup';
 import { ListRow } from '@/components/ui/ListRow';
 
 const WAYS = {
@@ -24,7 +24,7 @@ export function AddWays({
 }: AddWaysProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <ListGroup title={title}>
+    <InsetGroup title={title}>
       {ways.map(way => (
         <ListRow
           key={way}
@@ -37,6 +37,6 @@ export function AddWays({
           }}
         />
       ))}
-    </ListGroup>
+    </InsetGroup>
   );
 }

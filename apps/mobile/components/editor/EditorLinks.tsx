@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { t } from 'i18next';
 import type { ReactElement } from 'react';
 import type { SourceStatus } from '@trayecto/domain/bulletins/source';
-import { ListGroup } from '@/components/ui/ListGroup';
+import { InsetGroup } from '@/components/ui/InsetGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useSources } from '@/hooks/useEditor';
 
@@ -20,7 +20,7 @@ export function EditorLinks(): ReactElement {
   const sources = useSources().data;
   const hasFailures = sources?.some(isFailing);
   return (
-    <ListGroup>
+    <InsetGroup>
       <ListRow
         icon={hasFailures ? 'alert-circle-outline' : 'rss'}
         title={t('editor.sources.title')}
@@ -38,6 +38,6 @@ export function EditorLinks(): ReactElement {
         title={t('editor.reports')}
         onPress={() => router.push('/editor/reports')}
       />
-    </ListGroup>
+    </InsetGroup>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { provinceName } from '@trayecto/domain/catalogue/provinces';
 import type { Place, PlaceKind } from '@trayecto/domain/catalogue/schemas';
 import { AppText } from '@/components/ui/AppText';
-import { ListGroup } from '@/components/ui/ListGroup';
+import { InsetGroup } from '@/components/ui/InsetGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useBringToTop } from '@/components/ui/Scroller';
 import { useDebounced } from '@/hooks/useDebounced';
@@ -64,7 +64,7 @@ export function PlaceField({
         </AppText>
       )}
       {suggestions?.length ? (
-        <ListGroup>
+        <InsetGroup>
           {suggestions.slice(0, MAX_SUGGESTIONS).map(place => (
             <ListRow
               key={place.code}
@@ -81,7 +81,7 @@ export function PlaceField({
               }}
             />
           ))}
-        </ListGroup>
+        </InsetGroup>
       ) : null}
     </View>
   );

@@ -1,7 +1,7 @@
 import type { ReportTarget } from '@trayecto/domain/moderation/report';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListGroup } from '@/components/ui/ListGroup';
+import { InsetGroup } from '@/components/ui/InsetGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useBlocking, type NamedTeacher } from '@/hooks/useBlocks';
@@ -56,7 +56,7 @@ export function SafetySheet({
       {isReporting && target ? (
         <ReportForm target={target} onSent={close} />
       ) : (
-        <ListGroup>
+        <InsetGroup>
           {reportLabel && (
             <ListRow
               icon="flag-outline"
@@ -78,7 +78,7 @@ export function SafetySheet({
             onPress={toggleBlock}
             needsNetwork
           />
-        </ListGroup>
+        </InsetGroup>
       )}
     </Sheet>
   );

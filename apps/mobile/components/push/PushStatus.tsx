@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { Block } from '@/components/ui/Block';
-import { ListGroup } from '@/components/ui/ListGroup';
+import { InsetGroup } from '@/components/ui/InsetGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { usePushRegistration } from '@/hooks/usePushRegistration';
 import { toast } from '@/services/feedback';
@@ -17,14 +17,14 @@ export function PushStatus(): ReactElement | null {
   if (status === 'pending') return null;
   if (status === 'on')
     return (
-      <ListGroup>
+      <InsetGroup>
         <ListRow
           icon="bell-ring-outline"
           title={t('push.test')}
           description={t(tray.isSystem ? 'push.onPhone' : 'push.inBrowser')}
           onPress={() => pushGateway.fireTest().catch(complain)}
         />
-      </ListGroup>
+      </InsetGroup>
     );
   return (
     <Block

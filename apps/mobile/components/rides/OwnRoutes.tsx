@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Route } from '@trayecto/domain/rides/route';
 import { Badge } from '@/components/ui/Badge';
-import { ListGroup } from '@/components/ui/ListGroup';
+import { InsetGroup } from '@/components/ui/InsetGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import type { PagedQuery } from '@/hooks/usePagedQuery';
 import { destinationOf, timesOf, weekdaysOf } from '@/utils/rideText';
@@ -15,7 +15,7 @@ export function OwnRoutes({
 }): ReactElement {
   const { t } = useTranslation();
   return (
-    <ListGroup>
+    <InsetGroup>
       {query.data?.map(route => (
         <ListRow
           key={route.id}
@@ -38,6 +38,6 @@ export function OwnRoutes({
           needsNetwork
         />
       )}
-    </ListGroup>
+    </InsetGroup>
   );
 }

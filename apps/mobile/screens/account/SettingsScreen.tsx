@@ -5,7 +5,7 @@ import { AccountExits } from '@/components/account/AccountExits';
 import { NotifySwitches } from '@/components/account/NotifySwitches';
 import { PushStatus } from '@/components/push/PushStatus';
 import { Column } from '@/components/ui/Layout';
-import { ListGroup, SectionTitle } from '@/components/ui/ListGroup';
+import { InsetGroup, SectionTitle } from '@/components/ui/InsetGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Pills } from '@/components/ui/Pills';
 import { Screen } from '@/components/ui/Screen';
@@ -20,7 +20,7 @@ export default function SettingsScreen(): ReactElement {
   const { choice } = useThemeChoice();
   return (
     <Screen title={t('account.settings')}>
-      <ListGroup>
+      <InsetGroup>
         <ListRow
           icon="account-outline"
           title={t('account.profile')}
@@ -45,7 +45,7 @@ export default function SettingsScreen(): ReactElement {
           description={t('legal.summary')}
           onPress={() => router.push('/legal')}
         />
-      </ListGroup>
+      </InsetGroup>
       <NotifySwitches />
       <PushStatus />
       <Column gap="sm">

@@ -10,7 +10,7 @@ import { TotalBreakdown } from '@/components/career/total/TotalBreakdown';
 import { IndependenceNotice } from '@/components/legal/IndependenceNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Column } from '@/components/ui/Layout';
-import { ListGroup } from '@/components/ui/ListGroup';
+import { InsetGroup } from '@/components/ui/InsetGroup';
 import { Screen } from '@/components/ui/Screen';
 import type { Career } from '@/utils/career';
 import { openRecord } from '@/utils/careerNavigation';
@@ -33,7 +33,7 @@ function Explanation({ career }: { career: Career }): ReactElement {
           <TotalBreakdown explanation={explanation} />
           <IndependenceNotice />
           {leftOut.length > 0 && (
-            <ListGroup title={t('career.mark.left_out')}>
+            <InsetGroup title={t('career.mark.left_out')}>
               {leftOut.map(record => (
                 <RecordLine
                   key={record.id}
@@ -41,7 +41,7 @@ function Explanation({ career }: { career: Career }): ReactElement {
                   onPress={() => openRecord(record.id)}
                 />
               ))}
-            </ListGroup>
+            </InsetGroup>
           )}
           {spans.length > 0 && (
             <Column gap="xs">

@@ -9,7 +9,7 @@ import { ReviewBar } from '@/components/editor/ReviewBar';
 import { CheckField } from '@/components/fields/CheckField';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { SectionTitle } from '@/components/ui/ListGroup';
+import { SectionTitle } from '@/components/ui/InsetGroup';
 import { PagedList } from '@/components/ui/PagedList';
 import { Pills } from '@/components/ui/Pills';
 import { Screen } from '@/components/ui/Screen';

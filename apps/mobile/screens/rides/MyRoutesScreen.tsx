@@ -5,7 +5,7 @@ import { BookingCard } from '@/components/rides/BookingCard';
 import { OwnRoutes } from '@/components/rides/OwnRoutes';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { SectionTitle } from '@/components/ui/ListGroup';
+import { SectionTitle } from '@/components/ui/InsetGroup';
 import { PagedList } from '@/components/ui/PagedList';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';

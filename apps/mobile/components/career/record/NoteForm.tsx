@@ -6,7 +6,7 @@ import {
 } from '@trayecto/domain/career/record';
 import { TextField } from '@/components/fields/TextField';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { ListGroup } from '@/components/ui/ListGroup';
+import { InsetGroup } from '@/components/ui/InsetGroup';
 import { useEditRecord } from '@/hooks/useCareer';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { toast } from '@/services/feedback';
@@ -30,9 +30,9 @@ export function NoteForm({ record }: { record: ServiceRecord }): ReactElement {
         goBack();
       })}
     >
-      <ListGroup>
+      <InsetGroup>
         <RecordLine record={record} />
-      </ListGroup>
+      </InsetGroup>
       <TextField
         label={t('career.record.note')}
         hint={t('career.record.noteHint')}

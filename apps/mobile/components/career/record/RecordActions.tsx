@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ServiceRecord } from '@trayecto/domain/career/record';
 import { isCounted } from '@trayecto/domain/career/serviceDays';
-import { ListGroup } from '@/components/ui/ListGroup';
+import { InsetGroup } from '@/components/ui/InsetGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useAdjustPeriod, useDeleteRecord } from '@/hooks/useCareer';
@@ -41,7 +41,7 @@ export function RecordActions({
 
   return (
     <>
-      <ListGroup>
+      <InsetGroup>
         {isCounted(record) && !isManual && !record.endDate && (
           <ListRow
             icon="calendar-end"
@@ -75,7 +75,7 @@ export function RecordActions({
             needsNetwork
           />
         )}
-      </ListGroup>
+      </InsetGroup>
       <Sheet
         title={t('career.record.closeOn')}
         isOpen={isClosing}

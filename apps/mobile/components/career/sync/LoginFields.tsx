@@ -6,7 +6,7 @@ import { PasswordField, TextField } from '@/components/fields/TextField';
 import { IndependenceNotice } from '@/components/legal/IndependenceNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { ListGroup } from '@/components/ui/ListGroup';
+import { InsetGroup } from '@/components/ui/InsetGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useForgetLogin } from '@/hooks/useRememberedLogin';
 import type { SyncForm } from '@/hooks/useSyncForm';
@@ -23,7 +23,7 @@ function RememberedLogin({ username }: { username: string }): ReactElement {
   const { t } = useTranslation();
   const forget = useForgetLogin();
   return (
-    <ListGroup>
+    <InsetGroup>
       <ListRow
         icon="shield-key-outline"
         title={username}
@@ -38,7 +38,7 @@ function RememberedLogin({ username }: { username: string }): ReactElement {
           />
         }
       />
-    </ListGroup>
+    </InsetGroup>
   );
 }
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { SyncRun } from '@trayecto/domain/career/sync';
 import { Button } from '@/components/ui/Button';
 import { Icon } from '@/components/ui/Icon';
-import { ListGroup } from '@/components/ui/ListGroup';
+import { InsetGroup } from '@/components/ui/InsetGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSyncRuns } from '@/hooks/useSyncRuns';
@@ -20,7 +20,7 @@ export function PastRuns(): ReactElement | null {
   if (!runs.data?.length) return null;
   return (
     <>
-      <ListGroup title={t('career.sync.past')}>
+      <InsetGroup title={t('career.sync.past')}>
         {runs.data.map(run => {
           const { icon, tone } = SYNC_LOOK[run.status];
           return (
@@ -35,7 +35,7 @@ export function PastRuns(): ReactElement | null {
             />
           );
         })}
-      </ListGroup>
+      </InsetGroup>
       {runs.hasNextPage && (
         <Button
           kind="text"

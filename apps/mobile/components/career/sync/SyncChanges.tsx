@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { Figure, FigureRow } from '@/components/ui/Figures';
-import { ListGroup } from '@/components/ui/ListGroup';
+import { InsetGroup } from '@/components/ui/InsetGroup';
 import type { SyncReport } from '@/services/portalSync';
 import { counted } from '@/utils/careerText';
 import { formatCount } from '@/utils/format';
@@ -50,7 +50,7 @@ export function SyncChanges({
         const listed = changes.filter(change => change.kind === kind);
         return (
           listed.length > 0 && (
-            <ListGroup key={kind} title={t(`career.sync.change.${kind}`)}>
+            <InsetGroup key={kind} title={t(`career.sync.change.${kind}`)}>
               {listed.map(change => (
                 <RecordLine
                   key={change.recordId}
@@ -58,7 +58,7 @@ export function SyncChanges({
                   onPress={() => onOpen(change.recordId)}
                 />
               ))}
-            </ListGroup>
+            </InsetGroup>
           )
         );
       })}

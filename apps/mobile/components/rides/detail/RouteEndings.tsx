@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Route } from '@trayecto/domain/rides/route';
-import { ListGroup } from '@/components/ui/ListGroup';
+import { InsetGroup } from '@/components/ui/InsetGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useCloseRoute, useDeleteRoute } from '@/hooks/useRoutes';
 import { errorMessage, hasCode } from '@/services/apiError';
@@ -44,7 +44,7 @@ export function RouteEndings({ route }: { route: Route }): ReactElement {
     disabled: close.isPending || remove.isPending,
   };
   return (
-    <ListGroup>
+    <InsetGroup>
       {route.status !== 'closed' && (
         <ListRow
           {...write}
@@ -64,6 +64,6 @@ export function RouteEndings({ route }: { route: Route }): ReactElement {
         title={t('rides.route.delete')}
         onPress={deleteRoute}
       />
-    </ListGroup>
+    </InsetGroup>
   );
 }

@@ -6,7 +6,7 @@ import { departureTime, timeAtStop } from '@trayecto/domain/rides/timetable';
 import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/Layout';
-import { ListGroup } from '@/components/ui/ListGroup';
+import { InsetGroup } from '@/components/ui/InsetGroup';
 import { Touchable } from '@/components/ui/Touchable';
 import { space, TOUCH_TARGET } from '@/theme/tokens';
 
@@ -43,7 +43,7 @@ export function StopList({
     return id === chosenId ? 'radiobox-marked' : 'radiobox-blank';
   };
   return (
-    <ListGroup title={title}>
+    <InsetGroup title={title}>
       {stopsInOrder([...stops, school], leg).map(({ id, label, time }) => (
         <Touchable
           key={id}
@@ -57,7 +57,7 @@ export function StopList({
           <AppText variant="label">{time}</AppText>
         </Touchable>
       ))}
-    </ListGroup>
+    </InsetGroup>
   );
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { provinceName } from '@trayecto/domain/catalogue/provinces';
 import { MAX_DESIRED_PROVINCES } from '@trayecto/domain/swaps/offer';
-import { ListGroup } from '@/components/ui/ListGroup';
+import { InsetGroup } from '@/components/ui/InsetGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { useOutlook, useOwnOffer, useSaveOffer } from '@/hooks/useSwaps';
 import { toast } from '@/services/feedback';
@@ -28,7 +28,7 @@ export function Hints(): ReactElement | null {
   };
 
   return (
-    <ListGroup title={t('swaps.outlook.hintsTitle')}>
+    <InsetGroup title={t('swaps.outlook.hintsTitle')}>
       {hints.map(({ province, count }) => (
         <ListRow
           key={province}
@@ -44,6 +44,6 @@ export function Hints(): ReactElement | null {
           needsNetwork
         />
       ))}
-    </ListGroup>
+    </InsetGroup>
   );
 }

@@ -9,13 +9,13 @@ import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
-import { ListGroup } from '@/components/ui/ListGroup';
+import { InsetGroup } from '@/components/ui/InsetGroup';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { useProfile } from '@/hooks/useAccount';
 import { MORE_GROUPS } from './moreLinks';
 
-export default function MoreScreen(): ReactElement {
+export default function MenuScreen(): ReactElement {
   const { t } = useTranslation();
   const profile = useProfile();
   return (
@@ -34,7 +34,7 @@ export default function MoreScreen(): ReactElement {
         </Row>
       </Card>
       {MORE_GROUPS.map((links, index) => (
-        <ListGroup key={index}>
+        <InsetGroup key={index}>
           {links
             .filter(link => profile.isEditor || !link.editorsOnly)
             .map(({ name, icon, href }) => (
@@ -46,7 +46,7 @@ export default function MoreScreen(): ReactElement {
                 onPress={() => router.push(href)}
               />
             ))}
-        </ListGroup>
+        </InsetGroup>
       ))}
       <IndependenceNotice />
     </Screen>

@@ -14,13 +14,13 @@ export function SectionTitle({ children }: { children: string }): ReactElement {
   );
 }
 
-interface ListGroupProps {
+interface InsetGroupProps {
   title?: string;
   children: ReactNode;
 }
 
 /** Rows on one rounded surface, with a line between each two. */
-export function ListGroup({ title, children }: ListGroupProps): ReactElement {
+export function InsetGroup({ title, children }: InsetGroupProps): ReactElement {
   return (
     <Column gap="sm">
       {title ? <SectionTitle>{title}</SectionTitle> : null}
