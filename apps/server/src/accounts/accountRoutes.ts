@@ -42,9 +42,13 @@ export function accountRoutes(app: App, ctx: Context, areas: Area[]): void {
   app.get(
     '/account/export',
     { config, schema: { response: { 200: exportSchema } } },
-    async ({ teacher }) => {
+    async ({ teacher }, reply) => {
       await enforceLimit(ctx, EXPORTS, teacher.uid);
-      return exportAccount(ctx, areas, teacher.uid);
+      const json = await exportAccount(ctx, areas, teacher.uid);
+      // Fastify sends bytes as they are; the schema only describes them.
+      return reply
+        .type('application/json; charset=utf-8')
+        .send(Buffer.from(json) as never);
     }
   );
 

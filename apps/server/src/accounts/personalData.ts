@@ -2,29 +2,31 @@ import { SHORT_NOTICE } from '@trayecto/domain/legal/disclaimer';
 import { eq } from 'drizzle-orm';
 import type { Area } from '../platform/area';
 import { inTransaction, type Context } from '../platform/context';
+import { objectJson } from '../platform/json';
 import { getAccount } from './profiles';
-import { accounts, sessions } from './tables';
+import { accounts, passwordResets, sessions } from './tables';
 
-export async function exportAccount(
-  ctx: Context,
-  areas: Area[],
+async function exportOwn(
+  { db, clock }: Context,
   uid: string
-): Promise<{ notice: string; exportedAt: string }> {
-  const { profile, ...account } = await getAccount(ctx.db, uid);
-  const [stored] = await ctx.db
+): Promise<Record<string, unknown>> {
+  const { profile, ...account } = await getAccount(db, uid);
+  const [stored] = await db
     .select({
       googleSubject: accounts.googleSubject,
       pushToken: accounts.pushToken,
       createdAt: accounts.createdAt,
+      passwordLinkExpiresAt: passwordResets.expiresAt,
     })
     .from(accounts)
+    .leftJoin(passwordResets, eq(passwordResets.uid, accounts.uid))
     .where(eq(accounts.uid, uid));
-  const data = {
+  return {
     notice: SHORT_NOTICE,
-    exportedAt: ctx.clock.now().toISOString(),
+    exportedAt: clock.now(),
     account: { ...account, ...stored },
     profile,
-    sessions: await ctx.db
+    sessions: await db
       .select({
         createdAt: sessions.createdAt,
         lastUsedAt: sessions.lastUsedAt,
@@ -32,8 +34,19 @@ export async function exportAccount(
       .from(sessions)
       .where(eq(sessions.uid, uid)),
   };
-  for (const area of areas) Object.assign(data, await area.export?.(ctx, uid));
-  return data;
+}
+
+/** As JSON text. */
+export async function exportAccount(
+  ctx: Context,
+  areas: Area[],
+  uid: string
+): Promise<string> {
+  const parts = await Promise.all([
+    exportOwn(ctx, uid),
+    ...areas.map(area => area.export?.(ctx, uid)),
+  ]);
+  return objectJson(Object.assign({}, ...parts));
 }
 
 /** All or nothing. Most rows go by cascade, with the account's own. */

@@ -1,5 +1,6 @@
 import type { Area } from '../platform/area';
-import { exportConversations, leaveConversations } from './personalData';
+import { exportConversations } from './export';
+import { leaveConversations } from './leave';
 import { conversationRoutes, messageRoutes } from './routes';
 import type { Subjects } from './subject';
 

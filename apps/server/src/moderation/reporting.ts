@@ -1,9 +1,9 @@
 import type { Report, ReportInput } from '@trayecto/domain/moderation/report';
-import { and, asc, eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { notifyAudience } from '../notifications/notify';
 import { inTransaction, type Context } from '../platform/context';
 import { found, invalid, notFound } from '../platform/errors';
-import { enforceLimit, resetLimit } from '../platform/limits';
+import { enforceLimit } from '../platform/limits';
 import { REPORTS } from './limits';
 import type { Reportables } from './reportable';
 import { reports } from './tables';
@@ -72,25 +72,4 @@ export function fileReport(
     });
     return { report: toReport(created), isNew: true };
   });
-}
-
-export async function reportsBy(
-  { db }: Context,
-  uid: string
-): Promise<Report[]> {
-  const rows = await db
-    .select()
-    .from(reports)
-    .where(eq(reports.reporterUid, uid))
-    .orderBy(asc(reports.createdAt));
-  return rows.map(toReport);
-}
-
-/** The report still reaches the editors, without the words of whoever has left. */
-export async function forgetReporter(ctx: Context, uid: string): Promise<void> {
-  await ctx.db
-    .update(reports)
-    .set({ reporterUid: null, reason: null })
-    .where(eq(reports.reporterUid, uid));
-  await resetLimit(ctx, REPORTS, uid);
 }

@@ -29,7 +29,7 @@ export interface Area {
   erase?(ctx: Context, tx: Db, uid: string): Promise<void>;
   /** Runs in the transaction that suspends an account, to take what it published off view. */
   suspend?(ctx: Context, tx: Db, uid: string): Promise<void>;
-  /** The area's top-level keys in "Descargar mis datos". */
+  /** The area's top-level keys in "Descargar mis datos". A value may be `RawJson`. */
   export?(ctx: Context, uid: string): Promise<Record<string, unknown>>;
   jobs?: Job<never>[];
 }

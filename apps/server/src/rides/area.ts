@@ -1,11 +1,8 @@
 import type { Area } from '../platform/area';
 import { bookingEndpoints } from './bookingEndpoints';
 import { eraseTeacher, withdrawTeacher } from './closeRoute';
-import { listBookings } from './findBookings';
-import { listOwnRoutes } from './findRoutes';
+import { exportRides } from './export';
 import { routeEndpoints } from './routeEndpoints';
-
-const EVERYTHING = { limit: 1_000_000 };
 
 export const ridesArea: Area = {
   routes(app, ctx) {
@@ -14,10 +11,5 @@ export const ridesArea: Area = {
   },
   erase: (ctx, _tx, uid) => eraseTeacher(ctx, uid),
   suspend: (ctx, tx, uid) => withdrawTeacher({ ...ctx, db: tx }, uid),
-  export: async (ctx, uid) => ({
-    routes: (await listOwnRoutes(ctx, uid, EVERYTHING)).items,
-    bookings: (
-      await listBookings(ctx, uid, { ...EVERYTHING, role: 'passenger' })
-    ).items,
-  }),
+  export: exportRides,
 };

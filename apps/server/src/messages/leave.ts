@@ -1,41 +1,8 @@
-import { and, asc, eq, inArray, ne, notExists, or } from 'drizzle-orm';
+import { and, eq, inArray, ne, notExists, or } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { resetLimit } from '../platform/limits';
 import { MESSAGES, NEW_CONVERSATIONS } from './limits';
-import { present, selectSides } from './sides';
-import type { Subjects } from './subject';
 import { conversations, members, messages } from './tables';
-
-export async function exportConversations(
-  ctx: Context,
-  subjects: Subjects,
-  uid: string
-): Promise<object[]> {
-  const isTheirs = eq(members.uid, uid);
-  const sides = await selectSides(ctx.db)
-    .where(isTheirs)
-    .orderBy(asc(members.lastMessageAt));
-  const threads = new Map(sides.map(({ id }) => [id, [] as object[]]));
-  const rows = await ctx.db
-    .select({ message: messages })
-    .from(members)
-    .innerJoin(messages, eq(messages.conversationId, members.conversationId))
-    .where(isTheirs)
-    .orderBy(asc(messages.number));
-  for (const { message } of rows) {
-    const { id, senderUid, text, sentAt } = message;
-    threads
-      .get(message.conversationId)
-      ?.push({ id, isMine: senderUid === uid, text, sentAt });
-  }
-  return (await present(ctx, subjects, uid, sides)).map(conversation => ({
-    id: conversation.id,
-    contextType: conversation.contextType,
-    subject: conversation.subject?.title ?? null,
-    with: conversation.other.name,
-    messages: threads.get(conversation.id),
-  }));
-}
 
 /** Leaves the other member the thread's words, and nothing that leads to the account. */
 export async function leaveConversations(
