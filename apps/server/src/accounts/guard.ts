@@ -1,31 +1,15 @@
 import { DISCLAIMER } from '@trayecto/domain/legal/disclaimer';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Access, App, Teacher } from '../platform/area';
 import { DAY_MS } from '../platform/clock';
 import type { Context } from '../platform/context';
-import { prepared } from '../platform/database/prepared';
 import { digest } from '../platform/digest';
 import { ApiError, conflict } from '../platform/errors';
-import { accounts, profiles, sessions } from './tables';
+import { findSession } from './findSession';
+import { sessions } from './tables';
 
 /** `lastUsedAt` only decides pruning, so reads seldom need to write it. */
 const TOUCH_AFTER_MS = 7 * DAY_MS;
-
-const findSession = prepared(db =>
-  db
-    .select({
-      uid: sessions.uid,
-      lastUsedAt: sessions.lastUsedAt,
-      isEditor: accounts.isEditor,
-      disclaimerVersion: accounts.disclaimerVersion,
-      province: profiles.province,
-    })
-    .from(sessions)
-    .innerJoin(accounts, eq(accounts.uid, sessions.uid))
-    .leftJoin(profiles, eq(profiles.uid, sessions.uid))
-    .where(eq(sessions.tokenHash, sql.placeholder('sessionHash')))
-    .prepare('find_session')
-);
 
 async function admit(
   { db, clock }: Context,
@@ -34,7 +18,7 @@ async function admit(
 ): Promise<Teacher> {
   const token = authorization?.match(/^Bearer +(\S+)$/i)?.[1];
   const sessionHash = digest(token ?? '');
-  const [session] = token ? await findSession(db).execute({ sessionHash }) : [];
+  const session = token && (await findSession(db, sessionHash));
   if (!session)
     throw new ApiError(401, 'NO_SESSION', 'Inicia sesión para continuar.');
 

@@ -3,7 +3,6 @@ import { z } from '@trayecto/domain/common/zod';
 import type {
   Conversation,
   ConversationQuery,
-  Unread,
 } from '@trayecto/domain/messages/conversation';
 import { and, desc, eq, sql } from 'drizzle-orm';
 import type { Context } from '../platform/context';
@@ -17,7 +16,7 @@ import { members } from './tables';
 const cursor = cursorOf(z.tuple([instantKey, idSchema]));
 const BEFORE_ALL = ['infinity', '00000000-0000-0000-0000-000000000000'];
 
-const { conversationId, lastMessageAt, unreadCount } = members;
+const { conversationId, lastMessageAt } = members;
 const isTheirs = eq(members.uid, sql.placeholder('uid'));
 
 const recentSides = prepared(db =>
@@ -38,14 +37,6 @@ const oneSide = prepared(db =>
   selectSides(db)
     .where(and(isTheirs, eq(conversationId, sql.placeholder('id'))))
     .prepare('one_conversation')
-);
-
-const sumUnread = prepared(db =>
-  db
-    .select({ unreadCount: sql<number>`coalesce(sum(${unreadCount}), 0)::int` })
-    .from(members)
-    .where(and(isTheirs, sql`${unreadCount} > 0`))
-    .prepare('unread_messages')
 );
 
 export async function listConversations(
@@ -77,11 +68,4 @@ export async function getConversation(
 ): Promise<Conversation> {
   const sides = await oneSide(ctx.db).execute({ uid, id });
   return found(await present(ctx, subjects, uid, sides));
-}
-
-export async function countUnread(
-  { db }: Context,
-  uid: string
-): Promise<Unread> {
-  return found(await sumUnread(db).execute({ uid }));
 }

@@ -13,11 +13,12 @@ import {
 import type { App } from '../platform/area';
 import type { Context } from '../platform/context';
 import { idParams } from '../platform/http/schemas';
-import { countUnread, getConversation, listConversations } from './list';
+import { getConversation, listConversations } from './list';
 import { contact } from './open';
 import { sendMessage } from './send';
 import type { Subjects } from './subject';
 import { readMessages } from './thread';
+import { countUnread } from './unread';
 
 export function conversationRoutes(
   app: App,
@@ -53,7 +54,7 @@ export function conversationRoutes(
   app.get(
     '/conversations/unread',
     { schema: { response: { 200: unreadSchema } } },
-    ({ teacher }) => countUnread(ctx, teacher.uid)
+    ({ teacher }) => countUnread(ctx.db, teacher.uid)
   );
 
   app.get(

@@ -1,5 +1,5 @@
 import { DrizzleQueryError } from 'drizzle-orm';
-import { pino, type DestinationStream, type Logger } from 'pino';
+import { destination, pino, type DestinationStream, type Logger } from 'pino';
 import type { Settings } from './settings';
 
 export type Log = Logger;
@@ -26,6 +26,10 @@ export function maskError(error: unknown): object {
   };
 }
 
+/** A write for each request is dear. What waits is written on exit too. */
+const batchedStdout = (): DestinationStream =>
+  destination({ sync: false, minLength: 4096, periodicFlush: 250 });
+
 export function createLog(settings: Settings, output?: DestinationStream): Log {
   return pino(
     {
@@ -46,6 +50,6 @@ export function createLog(settings: Settings, output?: DestinationStream): Log {
         },
       },
     },
-    output
+    output ?? (settings.mode === 'production' ? batchedStdout() : undefined)
   );
 }

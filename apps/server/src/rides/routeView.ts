@@ -12,7 +12,12 @@ import { bookings, routes, type RouteRow } from './tables';
 export const nameOf = (uid: Column): SQL<string | null> =>
   sql`(select display_name from ${profiles} where ${profiles}.uid = ${uid})`;
 
-const { keys: _keys, words: _words, ...columns } = getTableColumns(routes);
+const {
+  keys: _keys,
+  words: _words,
+  createdAt: _createdAt,
+  ...columns
+} = getTableColumns(routes);
 
 /** What a query selects for `toRoute`. It takes the values of `seatDays`. */
 export const ROUTE_FIELDS = {
@@ -31,7 +36,7 @@ export function seatDays(now: Date, date?: Day): Record<string, Day> {
   return { today, inAWeek: addDays(today, 7), date: date ?? today };
 }
 
-type RouteFields = Omit<RouteRow, 'keys' | 'words'> & {
+type RouteFields = Omit<RouteRow, 'keys' | 'words' | 'createdAt'> & {
   driverName: string | null;
   accepted: string | null;
 };
@@ -44,6 +49,12 @@ export function toRoute(
   const taken = row.accepted?.split(' ') ?? [];
   const accepted = (date: Day, leg: string): number =>
     taken.filter(seat => seat === date + leg).length;
+  const { status, date, freeSeats, trips } = availabilityOf(
+    row,
+    accepted,
+    asked,
+    now
+  );
   return {
     id: row.id,
     driverUid: row.driverUid,
@@ -59,11 +70,18 @@ export function toRoute(
     returnTime: row.returnTime,
     seats: row.seats,
     costPerTrip: row.costCents / 100,
-    stops: row.stops.map((stop, order) => ({
-      ...stop,
+    stops: row.stops.map(({ id, label, lat, lng, offsetMin }, order) => ({
+      id,
       routeId: row.id,
       order,
+      label,
+      lat,
+      lng,
+      offsetMin,
     })),
-    ...availabilityOf(row, accepted, asked, now),
+    status,
+    date,
+    freeSeats,
+    trips,
   };
 }

@@ -1,10 +1,20 @@
 import { idSchema } from '@trayecto/domain/common/schemas';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Subject } from '../messages/subject';
+import { givenList, prepared } from '../platform/database/prepared';
 import { found, invalid, notFound } from '../platform/errors';
 import { routeClosed } from './closeRoute';
 import { NO_SUCH_ROUTE } from './findRoutes';
 import { bookings, routes } from './tables';
+
+const routeTitles = prepared(db => {
+  const { id, originLabel, schoolName, isClosed } = routes;
+  return db
+    .select({ id, originLabel, schoolName, isClosed })
+    .from(routes)
+    .where(sql`${id} = any(${givenList('ids', 'uuid')})`)
+    .prepare('route_titles');
+});
 
 /** Anyone may ask the driver of an open route. A driver writes to those who asked for a seat. */
 export const routeSubject: Subject = {
@@ -41,16 +51,9 @@ export const routeSubject: Subject = {
   },
 
   async describe({ db }, _uid, threads) {
-    const { id, originLabel, schoolName, isClosed } = routes;
-    const rows = await db
-      .select({ id, originLabel, schoolName, isClosed })
-      .from(routes)
-      .where(
-        inArray(
-          id,
-          threads.map(thread => thread.contextId)
-        )
-      );
+    const rows = await routeTitles(db).execute({
+      ids: threads.map(thread => thread.contextId),
+    });
     return threads.map(({ contextId }) => {
       const route = rows.find(row => row.id === contextId.toLowerCase());
       return {

@@ -1,10 +1,19 @@
 import { provinceName } from '@trayecto/domain/catalogue/provinces';
-import { inArray } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Subject } from '../messages/subject';
+import { givenList, prepared } from '../platform/database/prepared';
 import { notFound } from '../platform/errors';
 import { OFFER_GONE } from './browse/detail';
 import { findOffer, ifActive } from './offer/store';
 import { swapOffers, type OfferRow } from './tables';
+
+const offersOf = prepared(db =>
+  db
+    .select()
+    .from(swapOffers)
+    .where(sql`${swapOffers.uid} = any(${givenList('uids', 'uuid')})`)
+    .prepare('swap_offers_of')
+);
 
 /** Offers as what a conversation is about. */
 export const swapSubject: Subject = {
@@ -19,10 +28,7 @@ export const swapSubject: Subject = {
 
   async describe(ctx, uid, threads) {
     const uids = [uid, ...threads.map(thread => thread.otherUid)];
-    const offers = await ctx.db
-      .select()
-      .from(swapOffers)
-      .where(inArray(swapOffers.uid, uids));
+    const offers = await offersOf(ctx.db).execute({ uids });
     const activeOf = (owner: string): OfferRow | null =>
       ifActive(
         ctx,

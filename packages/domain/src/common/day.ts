@@ -3,7 +3,7 @@ export type Day = string;
 
 const MS_PER_DAY = 86_400_000;
 
-const pad = (value: number, width: number): string =>
+export const pad = (value: number, width: number): string =>
   String(value).padStart(width, '0');
 
 /** `month` is 1 to 12. Nothing is checked: see `isDay`. */

@@ -1,22 +1,16 @@
-import {
-  addDays,
-  dayFromNumber,
-  dayNumber,
-  dayOf,
-  weekdayOf,
-  type Day,
-} from './day';
+import { dayFromNumber, dayNumber, pad, type Day } from './day';
 
 /** A time of day as `HH:mm`. */
 export type Time = string;
 
-const HOUR = 3_600_000;
+const MINUTE = 60_000;
+const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
 
 /** EU clocks change at 01:00 UTC on the last Sunday of March and of October. */
 function clockChange(year: number, month: 3 | 10): number {
-  const lastDay = dayOf(year, month, 31);
-  return dayNumber(addDays(lastDay, -(weekdayOf(lastDay) % 7))) * DAY + HOUR;
+  const lastDay = Date.UTC(year, month - 1, 31, 1);
+  return lastDay - new Date(lastDay).getUTCDay() * DAY;
 }
 
 // The rule is spelled out because the phone's engine has no dependable Intl.
@@ -36,12 +30,21 @@ export function madridDay(instant: Date): Day {
   return dayFromNumber(Math.floor(wallClock(instant) / DAY));
 }
 
+export const minutesOf = (time: Time): number =>
+  60 * +time.slice(0, 2) + +time.slice(3, 5);
+
+/** What a clock shows that many minutes after a midnight. */
+export function timeOf(minutes: number): Time {
+  const clock = new Date(minutes * MINUTE);
+  return `${pad(clock.getUTCHours(), 2)}:${pad(clock.getUTCMinutes(), 2)}`;
+}
+
 export function madridTime(instant: Date): Time {
-  return new Date(wallClock(instant)).toISOString().slice(11, 16);
+  return timeOf(Math.floor(wallClock(instant) / MINUTE));
 }
 
 /** The instant at which Madrid's clocks show a day and a time. */
 export function madridInstant(day: Day, time: Time): Date {
-  const wall = Date.parse(`${day}T${time}:00Z`);
+  const wall = dayNumber(day) * DAY + minutesOf(time) * MINUTE;
   return new Date(wall - madridOffset(wall - 2 * HOUR));
 }

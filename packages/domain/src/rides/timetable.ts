@@ -1,5 +1,17 @@
-import { addDays, weekdayOf, type Day } from '../common/day';
-import { madridDay, madridInstant, type Time } from '../common/madrid';
+import {
+  addDays,
+  dayFromNumber,
+  dayNumber,
+  weekdayOf,
+  type Day,
+} from '../common/day';
+import {
+  madridDay,
+  madridInstant,
+  minutesOf,
+  timeOf,
+  type Time,
+} from '../common/madrid';
 import type { Direction, Leg, Route } from './route';
 
 export type Timetable = Pick<
@@ -35,11 +47,12 @@ export interface Departure {
 /** The next occurrence of each weekday and leg, soonest first. */
 export function nextDepartures(route: Timetable, now: Date): Departure[] {
   const today = madridDay(now);
+  const [first, firstWeekday] = [dayNumber(today), weekdayOf(today)];
   const legs = legsOf(route.direction);
   const departures: Departure[] = [];
   for (let ahead = 0; ahead <= 7; ahead++) {
-    const date = addDays(today, ahead);
-    if (!route.weekdays.includes(weekdayOf(date))) continue;
+    if (!route.weekdays.includes((firstWeekday + ahead) % 7 || 7)) continue;
+    const date = dayFromNumber(first + ahead);
     for (const direction of legs)
       if (ahead > 0 || departureOf(route, date, direction) > now)
         departures.push({ date, direction });
@@ -57,6 +70,5 @@ export function neighbourDay(route: Timetable, date: Day, step: 1 | -1): Day {
 
 /** When the car passes a stop on the way to school. */
 export function timeAtStop(departTime: Time, offsetMin: number): Time {
-  const departure = Date.parse(`2000-01-01T${departTime}Z`);
-  return new Date(departure + offsetMin * 60_000).toISOString().slice(11, 16);
+  return timeOf(minutesOf(departTime) + offsetMin);
 }

@@ -1,14 +1,31 @@
+import { sql, type SQL } from 'drizzle-orm';
+import { mapRowsDirectly } from './rowMapper';
 import type { Db } from './types';
+
+export function oncePerHandle<Made>(make: (db: Db) => Made): (db: Db) => Made {
+  const made = new WeakMap<Db, Made>();
+  return db => {
+    if (!made.has(db)) made.set(db, make(db));
+    return made.get(db)!;
+  };
+}
 
 /**
  * Builds a hot query once per database handle, so that neither Drizzle nor
  * PostgreSQL works it out again. Its `prepare` name must be unique.
  */
-export function prepared<Query>(build: (db: Db) => Query): (db: Db) => Query {
-  const queries = new WeakMap<Db, Query>();
-  return db => {
-    const query = queries.get(db) ?? build(db);
-    queries.set(db, query);
+export function prepared<Query extends object>(
+  build: (db: Db) => Query
+): (db: Db) => Query {
+  return oncePerHandle(db => {
+    const query = build(db);
+    mapRowsDirectly(query);
     return query;
-  };
+  });
+}
+
+/** A list given to a prepared query. Its length is hidden, so that one plan serves them all. */
+export function givenList(name: string, type: 'text' | 'uuid' | 'int'): SQL {
+  const asList = sql.raw(`::${type}[]`);
+  return sql`(select ${sql.placeholder(name)}${asList})${asList}`;
 }

@@ -1,4 +1,4 @@
-import type { z } from '@trayecto/domain/common/zod';
+import { z } from '@trayecto/domain/common/zod';
 import Fastify, {
   LogController,
   type FastifyBaseLogger,
@@ -40,11 +40,10 @@ export function createHttp({ log, settings }: Context): App {
 
   app.setValidatorCompiler(validate);
   // Parsing drops whatever the schema does not list, so no column can leak.
-  app.setSerializerCompiler<z.ZodType>(
-    ({ schema }) =>
-      answer =>
-        JSON.stringify(schema.parse(answer))
-  );
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => {
+    const compiled = z.compile(schema);
+    return answer => JSON.stringify(compiled.parse(answer));
+  });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) =>
     sendError(notFound(), request, reply)

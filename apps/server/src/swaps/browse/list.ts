@@ -26,10 +26,10 @@ export async function listOffers(
   const { items, nextCursor } = cursor.page(
     rows,
     query.limit,
-    ({ step, offer }) => [step, offer.updatedAt.toISOString(), offer.id]
+    ({ step, updatedAt, id }) => [step, updatedAt.toISOString(), id]
   );
   return {
-    items: items.map(({ offer }) => toFoundOffer(ctx, own, offer)),
+    items: items.map(offer => toFoundOffer(ctx, own, offer)),
     nextCursor,
   };
 }

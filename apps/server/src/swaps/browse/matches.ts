@@ -10,6 +10,7 @@ import { findMunicipality } from '../../places/municipalities';
 import type { Context } from '../../platform/context';
 import { prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/types';
+import { NAMED_OFFER } from '../offer/store';
 import { swapOffers, swapWishes, type OfferRow } from '../tables';
 import { given, isWishShown, kindKey, seekerOf } from '../visible';
 import { allAlike, nearestFirst } from './places';
@@ -44,7 +45,7 @@ const shelvedBy = (by: 'province' | 'place') => (db: Db) => {
     order by updated_at desc, offer_id desc limit ${given('rows')})`;
   const step = sql<number>`page.step`;
   return db
-    .select({ step, offer: swapOffers, displayName: profiles.displayName })
+    .select({ ...NAMED_OFFER, step })
     .from(
       sql`(select step, offer_id from ${shelves} shelf, lateral ${onShelf} wish
         order by step, updated_at desc, offer_id desc limit ${given('rows')}) page`
@@ -73,7 +74,7 @@ export async function readMatches(
   );
   const wanted = findMunicipality(mine.wantedMunicipality);
   const [step, updatedAt, id] = after ?? [0, ...TOP];
-  const page = await (wanted ? byPlace : byProvince)(ctx.db).execute({
+  return (wanted ? byPlace : byProvince)(ctx.db).execute({
     ...seekerOf(ctx, mine),
     ...(wanted ? nearestFirst(provinces, wanted) : allAlike(provinces)),
     kinds: POST_KINDS.map(kindKey),
@@ -86,8 +87,4 @@ export async function readMatches(
     id,
     rows,
   });
-  return page.map(({ step, offer, displayName }) => ({
-    step,
-    offer: { ...offer, displayName },
-  }));
 }

@@ -49,5 +49,5 @@ export async function readOthers(
     .orderBy(desc(updatedAt), desc(id))
     .limit(rows)
     .execute({ ...viewerOf(ctx, uid) });
-  return offers.map(offer => ({ step: LAST_STEP, offer }));
+  return offers.map(offer => ({ step: LAST_STEP, ...offer }));
 }

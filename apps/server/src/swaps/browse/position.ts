@@ -6,10 +6,7 @@ import type { NamedOffer } from '../offer/store';
 /** A list is a run of steps, each sorted freshest first. Matches take the early ones. */
 export type Position = [step: number, updatedAt: string, id: string];
 
-export interface Ranked {
-  step: number;
-  offer: NamedOffer;
-}
+export type Ranked = NamedOffer & { step: number };
 
 /** The step of every offer that is not a match. */
 export const LAST_STEP = 1_000_000;

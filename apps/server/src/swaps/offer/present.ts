@@ -60,11 +60,10 @@ export function toFoundOffer(
   const active = ifActive(ctx, mine);
   const fromTheirs = kmFromWanted(mine, row);
   const fromMine = mine && kmFromWanted(mine, mine);
-  return {
-    ...toSwapOffer(ctx, row),
+  return Object.assign(toSwapOffer(ctx, row), {
     isMatch: active !== null && offersMatch(active, row),
     distanceKm: fromTheirs,
     closerKm:
       fromTheirs === null || fromMine === null ? null : fromMine - fromTheirs,
-  };
+  });
 }

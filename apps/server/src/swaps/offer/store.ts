@@ -1,20 +1,23 @@
 import { eq, getTableColumns, sql } from 'drizzle-orm';
 import { profiles } from '../../accounts/tables';
 import type { Context } from '../../platform/context';
-import { prepared } from '../../platform/database/prepared';
+import { givenList, prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/types';
 import { swapOffers, type OfferRow } from '../tables';
 import { statusOf } from './ageing';
 
 export type NamedOffer = OfferRow & { displayName: string | null };
 
+/** What a query that joins `profiles` selects for a `NamedOffer`. */
+export const NAMED_OFFER = {
+  ...getTableColumns(swapOffers),
+  displayName: profiles.displayName,
+};
+
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle derives row types from the builder's inferred type.
 export const selectNamed = (db: Db) =>
   db
-    .select({
-      ...getTableColumns(swapOffers),
-      displayName: profiles.displayName,
-    })
+    .select(NAMED_OFFER)
     .from(swapOffers)
     .leftJoin(profiles, eq(profiles.uid, swapOffers.uid));
 
@@ -26,7 +29,7 @@ const byTeacher = prepared(db =>
 
 const byIds = prepared(db =>
   selectNamed(db)
-    .where(sql`${swapOffers.id} = any(${sql.placeholder('ids')}::uuid[])`)
+    .where(sql`${swapOffers.id} = any(${givenList('ids', 'uuid')})`)
     .prepare('swap_offers_by_id')
 );
 
