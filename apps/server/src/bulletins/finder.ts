@@ -35,6 +35,7 @@ export function finderOf<Table extends BulletinTable>(
   const isOlder = sql`(${date}, ${number})
     < (${sql.placeholder('date')}, ${sql.placeholder('number')})`;
 
+  // The subquery hides the limit, so that PostgreSQL keeps one plan.
   // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle derives the statement's type.
   const statement = (name: string, candidates: SQL) =>
     prepared(db =>
@@ -43,7 +44,7 @@ export function finderOf<Table extends BulletinTable>(
         .from(table as BulletinTable)
         .where(
           sql`${id} = any(array(${candidates}
-            order by dated desc, number desc limit ${sql.placeholder('rows')}))`
+            order by dated desc, number desc limit (select ${sql.placeholder('rows')}::int)))`
         )
         .orderBy(desc(date), desc(number))
         .prepare(`${name}_${getTableName(table)}`)

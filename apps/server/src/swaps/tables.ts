@@ -91,6 +91,12 @@ export const swapWishes = pgTable(
   ({ offerId, target, uid, body, specialty, kind, updatedAt, ...where }) => [
     primaryKey({ columns: [offerId, target] }),
     index('swap_wishes_by_age').on(target, updatedAt, offerId),
+    index('swap_wishes_by_route').on(
+      target,
+      where.province,
+      updatedAt,
+      offerId
+    ),
     ...(['province', 'place'] as const).map(by =>
       index(`swap_wishes_by_${by}`).on(
         body,

@@ -6,6 +6,8 @@ import type { Db } from './types';
 
 const CONNECT_TIMEOUT_MS = 5000;
 const TRANSACTION_ATTEMPTS = 3;
+/** Starting a worker or the compiler takes longer than the queries here. */
+const SHORT_QUERIES = 'set max_parallel_workers_per_gather = 0; set jit = off';
 
 export interface PoolLimits {
   size: number;
@@ -44,7 +46,8 @@ export function openPool(
     onConnect: client =>
       client.query({
         text: `set statement_timeout = ${timeoutMs};
-          set idle_in_transaction_session_timeout = ${timeoutMs}`,
+          set idle_in_transaction_session_timeout = ${timeoutMs};
+          ${SHORT_QUERIES}`,
         query_timeout: CONNECT_TIMEOUT_MS,
       } as pg.QueryConfig),
   });

@@ -30,6 +30,10 @@ const shelvedBy = (by: 'province' | 'place') => (db: Db) => {
     from unnest(${given('kinds')}::text[], ${given('kindSteps')}::int[]) kinds (kind, kind_step),
       unnest(${given('places')}::text[], ${given('placeRanks')}::int[]) places (place, place_rank)
     where kind_step + place_rank >= ${given('step')}::int
+      and (${given('alsoWants')}::text is null or exists (
+        select from ${swapWishes}
+        where body = ${given('body')} and specialty = ${given('specialty')}
+          and target = ${given('alsoWants')} and ${swapWishes[by]} = places.place offset 0))
     order by step)`;
   const onShelf = sql`(
     select offer_id, updated_at from ${swapWishes}

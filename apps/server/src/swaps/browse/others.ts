@@ -25,22 +25,26 @@ export async function readOthers(
     after?.[0] === LAST_STEP ? after : [LAST_STEP, ...TOP];
   const named = selectNamed(ctx.db).$dynamic();
   // The offers that want a province are indexed, in order, as its wishes.
-  const [source, updatedAt, id] = filter.targetProvince
+  const [source, listed, id] = filter.targetProvince
     ? [
         named.innerJoin(swapWishes, eq(swapWishes.offerId, swapOffers.id)),
-        swapWishes.updatedAt,
+        swapWishes,
         swapWishes.offerId,
       ]
-    : [named, swapOffers.updatedAt, swapOffers.id];
+    : [named, swapOffers, swapOffers.id];
+  const { updatedAt } = listed;
   const offers = await source
     .where(
       and(
         isOfferShown,
         sql`(${updatedAt}, ${id}) < (${afterInstant}::timestamptz, ${afterId}::uuid)`,
         mine ? isNoMatchOf(mine) : undefined,
-        filter.body ? eq(body, filter.body) : undefined,
-        filter.specialty ? eq(specialty, filter.specialty) : undefined,
-        filter.province ? eq(province, filter.province) : undefined,
+        filter.body ? eq(listed.body, filter.body) : undefined,
+        // Only offers are indexed by a specialty without its body.
+        filter.specialty
+          ? eq(filter.body ? listed.specialty : specialty, filter.specialty)
+          : undefined,
+        filter.province ? eq(listed.province, filter.province) : undefined,
         filter.targetProvince
           ? eq(swapWishes.target, filter.targetProvince)
           : undefined

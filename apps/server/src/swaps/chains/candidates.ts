@@ -24,6 +24,8 @@ export type CandidateReader = (
 
 const READ_AHEAD_GROWTH = 4;
 
+// The outer `coalesce` hides the seat from the planner, which would take it for
+// rare and sort the whole specialty instead of walking its index.
 const nextCandidates = prepared(db => {
   const { id, serial, province, desiredProvinces } = swapOffers;
   return db
@@ -32,9 +34,9 @@ const nextCandidates = prepared(db => {
     .where(
       sql`${isOfferShown} and body = ${given('body')}
         and specialty = ${given('specialty')} and serial < ${given('below')}
-        and province = any(${given('provinces')}::text[])
-        and desired_provinces && ${given('targets')}::text[]
-        and coalesce(post_kind, '') = any(${given('suitableKinds')}::text[])`
+        and coalesce(province = any(${given('provinces')}::text[])
+          and desired_provinces && ${given('targets')}::text[]
+          and coalesce(post_kind, '') = any(${given('suitableKinds')}::text[]), false)`
     )
     .orderBy(desc(serial))
     .limit(given('rows'))

@@ -1,0 +1,1 @@
+CREATE INDEX "swap_wishes_by_route" ON "swap_wishes" USING btree ("target","province","updated_at","offer_id");
