@@ -67,16 +67,19 @@ export function resetPassword(
   { db, clock }: Context,
   { token, newPassword }: PasswordResetInput
 ): Promise<void> {
+  const isValid = and(
+    eq(passwordResets.tokenHash, digest(token)),
+    gt(passwordResets.expiresAt, clock.now())
+  );
   return db.transaction(async tx => {
-    const [used] = await tx
-      .delete(passwordResets)
-      .where(
-        and(
-          eq(passwordResets.tokenHash, digest(token)),
-          gt(passwordResets.expiresAt, clock.now())
-        )
-      )
-      .returning();
+    // The account before its link, as when a password is changed.
+    await tx
+      .select({ uid: accounts.uid })
+      .from(accounts)
+      .innerJoin(passwordResets, eq(passwordResets.uid, accounts.uid))
+      .where(isValid)
+      .for('no key update', { of: accounts });
+    const [used] = await tx.delete(passwordResets).where(isValid).returning();
     if (!used)
       throw new ApiError(
         400,

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Area } from '../platform/area';
 import { inTransaction, type Context } from '../platform/context';
 import { objectJson } from '../platform/json';
+import { seizeAccount } from './locks';
 import { getAccount } from './profiles';
 import { accounts, passwordResets, sessions } from './tables';
 
@@ -57,11 +58,10 @@ export function deleteAccount(
 ): Promise<void> {
   return inTransaction(ctx, async inner => {
     const { db, jobs } = inner;
-    const isTheirs = eq(accounts.uid, uid);
     // Locked first, so that nothing of theirs appears after its area has erased.
-    await db.select().from(accounts).where(isTheirs).for('update');
+    await seizeAccount(db, uid);
     for (const area of areas) await area.erase?.(inner, db, uid);
     await jobs.forget(db, uid);
-    await db.delete(accounts).where(isTheirs);
+    await db.delete(accounts).where(eq(accounts.uid, uid));
   });
 }

@@ -4,9 +4,10 @@ import type {
   ProfileInput,
 } from '@trayecto/domain/accounts/profile';
 import { DISCLAIMER } from '@trayecto/domain/legal/disclaimer';
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, ne, sql } from 'drizzle-orm';
 import { findMunicipality } from '../places/municipalities';
 import type { Context } from '../platform/context';
+import { isDuplicate } from '../platform/database/failures';
 import { prepared } from '../platform/database/prepared';
 import type { Db } from '../platform/database/types';
 import { found, invalid } from '../platform/errors';
@@ -84,22 +85,23 @@ export async function saveProfile(
     .onConflictDoUpdate({ target: profiles.uid, set: values });
 }
 
-/** A device's token belongs to the last account that registered it. */
-export function savePushToken(
+/**
+ * A device's token belongs to the last account that registered it. No transaction
+ * joins the two steps: holding two accounts at once invites deadlocks.
+ */
+export async function savePushToken(
   db: Db,
   uid: string,
   pushToken: string | null
 ): Promise<void> {
-  return db.transaction(async tx => {
-    if (pushToken) {
-      await tx.execute(
-        sql`select pg_advisory_xact_lock(hashtextextended(${pushToken}, 0))`
-      );
-      await tx
-        .update(accounts)
-        .set({ pushToken: null })
-        .where(eq(accounts.pushToken, pushToken));
-    }
-    await updateAccount(tx, uid, { pushToken });
+  if (pushToken)
+    await db
+      .update(accounts)
+      .set({ pushToken: null })
+      .where(and(eq(accounts.pushToken, pushToken), ne(accounts.uid, uid)));
+  await updateAccount(db, uid, { pushToken }).catch((error: unknown) => {
+    if (!isDuplicate(error)) throw error;
+    // Another account took it in between.
+    return savePushToken(db, uid, pushToken);
   });
 }

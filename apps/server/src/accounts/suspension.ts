@@ -1,6 +1,7 @@
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/types';
 import { updateAccount } from './accounts';
+import { seizeAccount } from './locks';
 import { revokeSessions } from './sessions';
 
 /** Signs a teacher out everywhere and refuses their sign-ins. */
@@ -9,6 +10,7 @@ export async function suspendAccount(
   tx: Db,
   uid: string
 ): Promise<void> {
+  await seizeAccount(tx, uid);
   await updateAccount(tx, uid, { suspendedAt: clock.now(), pushToken: null });
   await revokeSessions(tx, uid);
 }

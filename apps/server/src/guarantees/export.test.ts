@@ -53,6 +53,7 @@ const NOT_EXPORTED = {
 const OTHER_TABLES = {
   conversations: "exported with the member's side",
   route_keys: 'an index of routes',
+  swap_spells: 'when the offer was announced',
   swap_pairs: 'which matches were announced',
   swap_tallies: 'how many matches were announced today',
   rate_limits: 'counters under a hash, for two hours',

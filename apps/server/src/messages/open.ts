@@ -3,6 +3,7 @@ import type {
   ContextType,
 } from '@trayecto/domain/messages/conversation';
 import { and, eq, not } from 'drizzle-orm';
+import { holdAccounts } from '../accounts/locks';
 import { isBlocked } from '../moderation/blocks';
 import { inTransaction, type Context } from '../platform/context';
 import { found, invalid, notFound, type ApiError } from '../platform/errors';
@@ -58,6 +59,7 @@ export function openConversation(
 ): Promise<Opened> {
   const { contextType, contextId, uid, otherUid } = pair;
   return inTransaction(outer, async ctx => {
+    await holdAccounts(ctx.db, [uid, otherUid]);
     const [created] = await ctx.db
       .insert(conversations)
       .values({ contextType, contextId, pairKey: pairKeyOf(pair) })

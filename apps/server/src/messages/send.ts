@@ -1,6 +1,6 @@
 import type { Message, MessageInput } from '@trayecto/domain/messages/message';
 import { and, eq, sql } from 'drizzle-orm';
-import { accounts } from '../accounts/tables';
+import { holdAccounts } from '../accounts/locks';
 import { blockedBetween } from '../moderation/blocks';
 import { inTransaction, type Context } from '../platform/context';
 import { found } from '../platform/errors';
@@ -55,14 +55,10 @@ export function sendMessage(
     eq(members.uid, uid)
   );
   return inTransaction(outer, async ctx => {
-    // Accounts before the conversation, as in deleting one, or the two deadlock.
-    await ctx.db
-      .select({ uid: accounts.uid })
-      .from(accounts)
-      .innerJoin(members, eq(members.uid, accounts.uid))
-      .where(eq(members.conversationId, conversationId))
-      .orderBy(accounts.uid)
-      .for('key share', { of: accounts });
+    await holdAccounts(
+      ctx.db,
+      sql`select uid from ${members} where conversation_id = ${conversationId}`
+    );
     const { conversation } = found(
       await ctx.db
         .select({ conversation: conversations })

@@ -1,5 +1,6 @@
 import type { Report, ReportInput } from '@trayecto/domain/moderation/report';
 import { and, eq } from 'drizzle-orm';
+import { holdAccounts } from '../accounts/locks';
 import { notifyAudience } from '../notifications/notify';
 import { inTransaction, type Context } from '../platform/context';
 import { found, invalid, notFound } from '../platform/errors';
@@ -38,6 +39,7 @@ export function fileReport(
     if (target.authorUid === reporterUid)
       throw invalid('targetId', 'No puedes denunciar algo tuyo.');
 
+    await holdAccounts(db, [reporterUid, target.authorUid]);
     const [created] = await db
       .insert(reports)
       .values({

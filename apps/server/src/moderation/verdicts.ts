@@ -4,6 +4,7 @@ import {
   type Verdict,
 } from '@trayecto/domain/moderation/report';
 import { and, eq, or, type SQL } from 'drizzle-orm';
+import { lockRemovals } from '../accounts/locks';
 import { reinstateAccount, suspendAccount } from '../accounts/suspension';
 import type { Area } from '../platform/area';
 import { inTransaction, type Context } from '../platform/context';
@@ -57,9 +58,8 @@ export function decide(
   const isThisOne = eq(reports.id, id);
   return inTransaction(outer, async ctx => {
     const { db } = ctx;
-    const report = found(
-      await db.select().from(reports).where(isThisOne).for('update')
-    );
+    await lockRemovals(db);
+    const report = found(await db.select().from(reports).where(isThisOne));
     if (!allowedVerdicts(await getCase(db, id)).includes(verdict))
       throw conflict('BAD_TRANSITION', 'Esta denuncia no admite esa decisión.');
     const settled = await carryOut(ctx, reach, report, verdict);

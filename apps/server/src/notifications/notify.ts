@@ -1,5 +1,13 @@
 import type { NotificationKind } from '@trayecto/domain/notifications/schemas';
-import { and, eq, isNotNull, sql, type Column, type SQL } from 'drizzle-orm';
+import {
+  and,
+  between,
+  eq,
+  isNotNull,
+  sql,
+  type Column,
+  type SQL,
+} from 'drizzle-orm';
 import { accounts, profiles } from '../accounts/tables';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/types';
@@ -16,7 +24,11 @@ export interface Notice {
 }
 
 /** A null province is every teacher who has a profile. */
-export type Audience = 'editors' | { province: string | null };
+export type Audience = 'editors' | { province: string | null; share?: Share };
+
+/** A share is the teachers whose uid starts with one digit. */
+export const SHARES = [...'0123456789abcdef'];
+type Share = (typeof SHARES)[number];
 
 /** The profile's switch that silences each kind. */
 const SWITCHES: Record<NotificationKind, Column | null> = {
@@ -33,7 +45,17 @@ const SWITCHES: Record<NotificationKind, Column | null> = {
   route_closed: profiles.notifyRides,
 };
 
-/** One statement for any number of teachers. Locking in uid order avoids deadlocks. */
+/** Before several notifications in one transaction, which would lock out of order. */
+export async function lockInboxes(tx: Db, uids: string[]): Promise<void> {
+  if (uids.length === 0) return;
+  await tx.execute(sql`
+    insert into ${notificationCounters} (uid, last_number)
+    select unnest(array(select uid from ${accounts}
+      where uid = any(${sql.param(uids)}::uuid[]) order by uid for key share)), 0
+    on conflict (uid) do update set last_number = 0 where false`);
+}
+
+/** One statement for any number of teachers. The array locks all accounts before any inbox. */
 async function store(
   { clock }: Context,
   tx: Db,
@@ -56,7 +78,7 @@ async function store(
       for key share of ${accounts}
     ), numbered as (
       insert into ${notificationCounters} as counter (uid, last_number)
-      select uid, 1 from recipients
+      select unnest(array(select uid from recipients)), 1
       on conflict (uid) do update set last_number = counter.last_number + 1
       returning uid, last_number
     ), stored as (
@@ -98,7 +120,10 @@ export function notifyAudience(
   const teachers = audience.province
     ? eq(profiles.province, audience.province)
     : isNotNull(profiles.uid);
-  return store(ctx, tx, teachers, notice);
+  const { share = '' } = audience;
+  const [from, to] = [share.padEnd(32, '0'), share.padEnd(32, 'f')];
+  const isInShare = between(profiles.uid, from, to);
+  return store(ctx, tx, sql`${teachers} and ${isInShare}`, notice);
 }
 
 /** Takes back a notification that no longer holds, which frees its `dedupeKey`. */

@@ -1,6 +1,7 @@
 import { fold } from '@trayecto/domain/common/text';
 import { count, sql } from 'drizzle-orm';
 import type { Db } from '../platform/database/types';
+import { offeredValues } from '../platform/database/upsert';
 import { found } from '../platform/errors';
 import { findMunicipality } from './municipalities';
 import type { IndexedPlace } from './placeIndex';
@@ -60,15 +61,7 @@ export function saveSchools(
         .values(list.slice(from, from + ROWS_PER_INSERT))
         .onConflictDoUpdate({
           target: schools.code,
-          set: {
-            kind: sql`excluded.kind`,
-            name: sql`excluded.name`,
-            locality: sql`excluded.locality`,
-            municipality: sql`excluded.municipality`,
-            lat: sql`excluded.lat`,
-            lng: sql`excluded.lng`,
-            revision: sql`excluded.revision`,
-          },
+          set: offeredValues(schools, ['code']),
         });
     const added = (await countSchools(tx)) - before;
     return { added, known: list.length - added };

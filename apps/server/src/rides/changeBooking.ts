@@ -3,8 +3,8 @@ import { allowedStates, stateAt } from '@trayecto/domain/rides/bookingStates';
 import { and, eq, or } from 'drizzle-orm';
 import { inTransaction, type Context } from '../platform/context';
 import { conflict, found } from '../platform/errors';
-import { lockRoute } from './findRoutes';
 import { requireSeat } from './freeSeat';
+import { lockRoute } from './lockRoute';
 import { announce, type BookingEvent } from './notices';
 import { bookings, type BookingRow } from './tables';
 
@@ -42,7 +42,7 @@ export function changeBooking(
       await db.select().from(bookings).where(isTheirs),
       NO_SUCH_BOOKING
     );
-    const route = routeId && (await lockRoute(db, routeId));
+    const route = routeId && (await lockRoute(ctx, uid, routeId));
     // Read again: it may have changed while the route's lock was awaited.
     const booking = found(
       await db.select().from(bookings).where(isTheirs).for('update'),

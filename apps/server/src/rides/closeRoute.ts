@@ -1,8 +1,9 @@
 import { and, eq } from 'drizzle-orm';
+import { lockInboxes } from '../notifications/notify';
 import { inTransaction, type Context } from '../platform/context';
 import { conflict, type ApiError } from '../platform/errors';
-import { lockRoute } from './findRoutes';
 import { comingBookings, endBookings } from './liveBookings';
+import { lockOwnRoute } from './lockRoute';
 import { announce, announceClosure } from './notices';
 import { bookings, routeKeys, routes } from './tables';
 
@@ -24,7 +25,7 @@ export function closeRoute(
   id: string
 ): Promise<void> {
   return inTransaction(ctx, async inner => {
-    await lockRoute(inner.db, id, uid);
+    await lockOwnRoute(inner, uid, id);
     await close(inner, id);
   });
 }
@@ -35,7 +36,7 @@ export function deleteRoute(
   id: string
 ): Promise<void> {
   return inTransaction(ctx, async inner => {
-    await lockRoute(inner.db, id, uid);
+    await lockOwnRoute(inner, uid, id);
     const coming = await comingBookings(inner, eq(bookings.routeId, id));
     if (coming.some(booking => booking.state === 'accepted'))
       throw conflict(
@@ -47,11 +48,17 @@ export function deleteRoute(
   });
 }
 
-/** Closes a teacher's routes and frees their seats, inside the caller's transaction. */
+/** Closes a teacher's routes and frees their seats, in a transaction that has seized their account. */
 export async function withdrawTeacher(
   ctx: Context,
   uid: string
 ): Promise<void> {
+  const seats = await comingBookings(ctx, eq(bookings.passengerUid, uid));
+  const given = await comingBookings(ctx, eq(bookings.driverUid, uid));
+  await lockInboxes(ctx.db, [
+    ...seats.flatMap(booking => booking.driverUid ?? []),
+    ...given.map(booking => booking.passengerUid),
+  ]);
   const open = await ctx.db
     .select({ id: routes.id })
     .from(routes)
@@ -59,7 +66,6 @@ export async function withdrawTeacher(
     .for('update');
   for (const { id } of open) await close(ctx, id);
 
-  const seats = await comingBookings(ctx, eq(bookings.passengerUid, uid));
   await endBookings(ctx, seats, 'cancelled');
   for (const booking of seats) await announce(ctx, 'cancelled', booking);
 }

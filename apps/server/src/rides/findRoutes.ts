@@ -11,10 +11,9 @@ import { blockedBetween } from '../moderation/blocks';
 import type { Context } from '../platform/context';
 import { cursorOf } from '../platform/cursor';
 import { prepared } from '../platform/database/prepared';
-import type { Db } from '../platform/database/types';
 import { found } from '../platform/errors';
 import { ROUTE_FIELDS, seatDays, toRoute } from './routeView';
-import { routes, type RouteRow } from './tables';
+import { routes } from './tables';
 
 export const NO_SUCH_ROUTE = 'Esta ruta ya no existe.';
 export const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
@@ -90,23 +89,4 @@ export async function listOwnRoutes(
     query.limit,
     route => [route.status === 'closed', route.departTime, route.id]
   );
-}
-
-/** Every change to a route or to its seats takes this lock first. */
-export async function lockRoute(
-  tx: Db,
-  id: string,
-  driverUid?: string
-): Promise<RouteRow> {
-  const rows = await tx
-    .select()
-    .from(routes)
-    .where(
-      and(
-        eq(routes.id, id),
-        driverUid ? eq(routes.driverUid, driverUid) : undefined
-      )
-    )
-    .for('update');
-  return found(rows, NO_SUCH_ROUTE);
 }

@@ -1,5 +1,6 @@
 import { departureOf, runsOn } from '@trayecto/domain/rides/timetable';
 import { eq } from 'drizzle-orm';
+import { lockInboxes } from '../notifications/notify';
 import type { Context } from '../platform/context';
 import { conflict } from '../platform/errors';
 import { comingBookings, endBookings } from './liveBookings';
@@ -59,6 +60,10 @@ export async function followEdit(
     if (reason) throw conflict('HAS_BOOKINGS', reason);
   }
 
+  await lockInboxes(
+    ctx.db,
+    coming.map(booking => booking.passengerUid)
+  );
   const told = new Set<string>();
   for (const booking of coming) {
     const { date, direction, passengerUid } = booking;

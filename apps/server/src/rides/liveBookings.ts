@@ -5,20 +5,20 @@ import type { Context } from '../platform/context';
 import { bookings, type BookingRow } from './tables';
 
 /** Pending or accepted, and yet to leave. */
+export const isComing = ({ clock }: Context): SQL | undefined =>
+  and(
+    inArray(bookings.state, LIVE_STATES),
+    gt(bookings.departsAt, clock.now())
+  );
+
 export function comingBookings(
-  { db, clock }: Context,
+  ctx: Context,
   whose: SQL
 ): Promise<BookingRow[]> {
-  return db
+  return ctx.db
     .select()
     .from(bookings)
-    .where(
-      and(
-        whose,
-        inArray(bookings.state, LIVE_STATES),
-        gt(bookings.departsAt, clock.now())
-      )
-    )
+    .where(and(whose, isComing(ctx)))
     .orderBy(bookings.departsAt);
 }
 

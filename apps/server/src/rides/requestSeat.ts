@@ -7,8 +7,9 @@ import { isBlocked } from '../moderation/blocks';
 import { inTransaction, type Context } from '../platform/context';
 import { conflict, invalid, notFound } from '../platform/errors';
 import { routeClosed } from './closeRoute';
-import { lockRoute, NO_SUCH_ROUTE } from './findRoutes';
+import { NO_SUCH_ROUTE } from './findRoutes';
 import { requireSeat } from './freeSeat';
+import { lockRoute } from './lockRoute';
 import { announce, journeyOf } from './notices';
 import { bookings, type RouteRow } from './tables';
 
@@ -68,7 +69,7 @@ export async function requestSeat(
 ): Promise<string[]> {
   if (!idSchema.safeParse(input.routeId).success) throw notFound(NO_SUCH_ROUTE);
   return inTransaction(outer, async ctx => {
-    const route = await lockRoute(ctx.db, input.routeId);
+    const route = await lockRoute(ctx, uid, input.routeId);
     const { driverUid } = route;
     if (driverUid === uid)
       throw conflict('OWN_ROUTE', 'No puedes reservar en tu propia ruta.');

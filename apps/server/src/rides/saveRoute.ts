@@ -8,8 +8,8 @@ import type { Db } from '../platform/database/types';
 import { found } from '../platform/errors';
 import { routeClosed } from './closeRoute';
 import { locateSchool } from './destination';
-import { lockRoute } from './findRoutes';
 import { followEdit } from './followEdit';
+import { lockOwnRoute } from './lockRoute';
 import { searchTermsOf } from './searchKeys';
 import { routeKeys, routes, type RouteRow, type StoredStop } from './tables';
 
@@ -79,7 +79,7 @@ export async function updateRoute(
 ): Promise<void> {
   const destination = await locateSchool(ctx, input);
   await inTransaction(ctx, async inner => {
-    const before = await lockRoute(inner.db, id, driverUid);
+    const before = await lockOwnRoute(inner, driverUid, id);
     if (before.isClosed) throw routeClosed();
     const columns = routeColumns(input, destination, before.stops);
     const after = { ...before, ...columns };

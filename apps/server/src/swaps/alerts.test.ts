@@ -1,8 +1,14 @@
+import { offersMatch, kindsDiffer } from '@trayecto/domain/swaps/matching';
+import { sql } from 'drizzle-orm';
+import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { DAY_MS } from '../platform/clock';
 import { PROFILE } from '../testing/harness';
-import { MINE, swapMarket } from './testing/market';
+import { pruneSpells } from './spells';
+import { swapPairs, swapSpells } from './tables';
+import { MINE, offerOf, swapMarket } from './testing/market';
 
-const { ctx, publisher, crowd } = await swapMarket();
+const { ctx, clock, clear, teacher, publisher, crowd } = await swapMarket();
 
 async function toldTo(teacher) {
   await ctx.jobs.drain();
@@ -54,4 +60,67 @@ it('gives three alerts and then a digest to a teacher whom a crowd joins', async
     'swap_match',
     'swap_match',
   ]);
+});
+
+it('tells each pair the first time that it matches, through any run of changes', () => {
+  const province = fc.constantFrom('18', '41');
+  const change = fc.record({
+    who: fc.nat(3),
+    home: province,
+    targets: fc.uniqueArray(province, { minLength: 1 }),
+    postKind: fc.constantFrom(null, 'definitive', 'substitute'),
+    status: fc.constantFrom(null, null, 'active', 'paused', 'closed'),
+  });
+  const changes = fc.array(change, { minLength: 20, maxLength: 20 });
+  return fc.assert(
+    fc.asyncProperty(changes, async steps => {
+      await clear();
+      const teachers = await Promise.all([1, 2, 3, 4].map(() => teacher()));
+      const offers: any[] = [];
+      const due = teachers.map(() => new Set<string>());
+      for (const { who, home, targets, postKind, status } of steps) {
+        const { body } = await (status && offers[who]
+          ? teachers[who].patch(MINE, { status })
+          : teachers[who].put(MINE, offerOf(home, targets, { postKind })));
+        offers[who] = body;
+        offers.forEach((other, at) => {
+          const areActive = [body, other].every(one => one.status === 'active');
+          if (at === who || !areActive || !offersMatch(body, other)) return;
+          if (kindsDiffer(body.postKind, other.postKind)) return;
+          due[who].add(other.id);
+          due[at].add(body.id);
+        });
+        await ctx.jobs.drain();
+        clock.advance(DAY_MS);
+      }
+      for (const [at, one] of teachers.entries())
+        expect((await toldTo(one)).map(told => told.targetId).sort()).toEqual(
+          [...due[at]].sort()
+        );
+    }),
+    { seed: 5, numRuns: 12, endOnFailure: true }
+  );
+});
+
+it('stores rows for each offer and none for each pair, and drops old ones', async () => {
+  await crowd(40, '41', ['18']);
+  const ana = await publisher('18', ['41']);
+  await ctx.jobs.drain();
+  await ana.patch(MINE, { status: 'paused' });
+  await pruneSpells.run(ctx);
+  expect(await ctx.db.$count(swapPairs)).toBe(0);
+  expect(await ctx.db.$count(swapSpells)).toBe(41);
+  await ctx.db
+    .update(swapSpells)
+    .set({ closedAt: sql`closed_at - interval '13 months'` });
+  await pruneSpells.run(ctx);
+  expect(await ctx.db.$count(swapSpells)).toBe(40);
+});
+
+it('does not tell again a pair that version 1.0.0 told', async () => {
+  const ana = await publisher('18', ['41']);
+  const bea = await publisher('41', ['18']);
+  const [lesserId, greaterId] = [ana.id, bea.id].sort();
+  await ctx.db.insert(swapPairs).values({ lesserId, greaterId });
+  expect(await toldTo(ana)).toEqual([]);
 });

@@ -1,36 +1,38 @@
 import { provinceName } from '@trayecto/domain/catalogue/provinces';
-import { sql } from 'drizzle-orm';
-import { notify, type Notice } from '../notifications/notify';
+import { eq, sql } from 'drizzle-orm';
+import { holdAccounts } from '../accounts/locks';
+import { lockInboxes, notify, type Notice } from '../notifications/notify';
 import { inTransaction, type Context } from '../platform/context';
+import { lockName } from '../platform/database/locks';
 import type { Job } from '../platform/jobs';
 import { SINGLE_ALERTS_PER_DAY } from './limits';
-import { findOfferOf, ifActive } from './offer/store';
-import { swapPairs, swapTallies, swapWishes, type OfferRow } from './tables';
+import { ifActive } from './offer/store';
+import { isNewTo, openSpells } from './spells';
+import { swapOffers, swapTallies, swapWishes, type OfferRow } from './tables';
 import { given, isWishShown, seekerOf } from './visible';
 
 type Party = Pick<OfferRow, 'id' | 'uid' | 'province'>;
 
 /** The matches that nobody has been told of, which from now on count as told. */
-function claimNewMatches(ctx: Context, mine: OfferRow): Promise<Party[]> {
-  const claimed = ctx.db.$with('claimed', {}).as(sql`
-    insert into ${swapPairs} (lesser_id, greater_id)
-    select least(offer_id, ${mine.id}), greatest(offer_id, ${mine.id})
-    from ${swapWishes}
-    where ${isWishShown} and target = ${given('home')}
-      and province in ${mine.desiredProvinces}
-      and kind = any(${given('suitableKinds')}::text[])
-    order by 1, 2
-    on conflict do nothing
-    returning case when lesser_id = ${mine.id} then greater_id else lesser_id end as id`);
-  const { offerId: id, uid, province, target } = swapWishes;
-  return ctx.db
-    .with(claimed)
+async function claimNewMatches(ctx: Context, mine: OfferRow): Promise<Party[]> {
+  const { db } = ctx;
+  await lockName(db, `matches ${mine.body} ${mine.specialty}`);
+  const { offerId: id, uid, province } = swapWishes;
+  const found = await db
     .select({ id, uid, province })
     .from(swapWishes)
     .where(
-      sql`${id} in (select id from claimed) and ${target} = ${mine.province}`
+      sql`${isWishShown} and target = ${given('home')}
+          and province in ${mine.desiredProvinces}
+          and kind = any(${given('suitableKinds')}::text[]) and ${isNewTo(mine.id)}`
     )
     .execute({ ...seekerOf(ctx, mine) });
+  const held = await holdAccounts(
+    db,
+    found.map(other => other.uid)
+  );
+  await openSpells(db, eq(swapOffers.id, mine.id));
+  return found.filter(other => held.has(other.uid));
 }
 
 /** Adds to today's new matches of each offer; gives the ids of those with a crowd. */
@@ -60,13 +62,23 @@ const matchWith = ({ id, province }: Party): Notice => ({
 });
 
 async function announce(ctx: Context, uid: string): Promise<void> {
-  const mine = ifActive(ctx, await findOfferOf(ctx.db, uid));
+  await holdAccounts(ctx.db, [uid]);
+  const [offer] = await ctx.db
+    .select()
+    .from(swapOffers)
+    .where(eq(swapOffers.uid, uid))
+    .for('share');
+  const mine = ifActive(ctx, offer);
   const others = mine ? await claimNewMatches(ctx, mine) : [];
   if (!mine || others.length === 0) return;
   const crowded = await tally(ctx, mine, others);
   const uidsOf = (offers: Party[], isCrowded: boolean): string[] =>
     offers.filter(one => crowded.has(one.id) === isCrowded).map(one => one.uid);
 
+  await lockInboxes(
+    ctx.db,
+    [mine, ...others].map(party => party.uid)
+  );
   await notify(ctx, ctx.db, uidsOf(others, false), matchWith(mine));
   if (!crowded.has(mine.id))
     for (const other of others)

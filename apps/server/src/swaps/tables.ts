@@ -12,6 +12,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  timestamp,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { owner } from '../accounts/tables';
@@ -112,7 +113,25 @@ export const swapWishes = pgTable(
   ]
 );
 
-/** Two offers that have been told of each other, the lesser id first. */
+/** A time during which a wish stood and had been announced: see `spells.ts`. */
+export const swapSpells = pgTable(
+  'swap_spells',
+  {
+    id: id(),
+    offerId: offerId(),
+    target: text().notNull(),
+    body: text().notNull(),
+    specialty: text().notNull(),
+    province: text().notNull(),
+    kind: text().notNull(),
+    /** By the database's clock, which all processes share. */
+    openedAt: timestamp({ withTimezone: true }).notNull(),
+    closedAt: timestamp({ withTimezone: true }),
+  },
+  table => [index('swap_spells_by_offer').on(table.offerId, table.target)]
+);
+
+/** The offers that version 1.0.0 told of each other. No longer written. */
 export const swapPairs = pgTable(
   'swap_pairs',
   { lesserId: offerId(), greaterId: offerId() },

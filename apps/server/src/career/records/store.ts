@@ -5,8 +5,11 @@ import {
   type ServiceRecord,
 } from '@trayecto/domain/career/record';
 import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { holdAccounts } from '../../accounts/locks';
+import { lockName } from '../../platform/database/locks';
 import { prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/types';
+import { offeredValues } from '../../platform/database/upsert';
 import { conflict } from '../../platform/errors';
 import { serviceRecords, type RecordRow } from '../tables';
 
@@ -54,9 +57,8 @@ export function withHistoryLock<Result>(
   work: (tx: Db) => Promise<Result>
 ): Promise<Result> {
   return db.transaction(async tx => {
-    await tx.execute(
-      sql`select pg_advisory_xact_lock(hashtextextended(${`career ${uid}`}, 0))`
-    );
+    await holdAccounts(tx, [uid]);
+    await lockName(tx, `career ${uid}`);
     return work(tx);
   });
 }
@@ -100,16 +102,6 @@ export async function saveRows(tx: Db, rows: RecordRow[]): Promise<void> {
     )
     .onConflictDoUpdate({
       target: serviceRecords.id,
-      set: {
-        type: sql`excluded.type`,
-        schoolName: sql`excluded.school_name`,
-        locality: sql`excluded.locality`,
-        specialty: sql`excluded.specialty`,
-        startDate: sql`excluded.start_date`,
-        endDate: sql`excluded.end_date`,
-        externalRef: sql`excluded.external_ref`,
-        missingSince: sql`excluded.missing_since`,
-        adjustment: sql`excluded.adjustment`,
-      },
+      set: offeredValues(serviceRecords, ['id', 'uid', 'source', 'note']),
     });
 }

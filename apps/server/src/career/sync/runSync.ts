@@ -4,6 +4,7 @@ import type {
   SyncStage,
 } from '@trayecto/domain/career/sync';
 import { eq } from 'drizzle-orm';
+import { holdAccounts } from '../../accounts/locks';
 import { inTransaction, type Context } from '../../platform/context';
 import { ApiError } from '../../platform/errors';
 import { enforceLimit } from '../../platform/limits';
@@ -36,6 +37,7 @@ export async function runSync(
   );
   // In one transaction, so that a second tap is not counted against the limit.
   const run = await inTransaction(ctx, async inner => {
+    await holdAccounts(inner.db, [uid]);
     await enforceLimit(inner, SYNCS, uid);
     return startRun(inner, uid, runId);
   });

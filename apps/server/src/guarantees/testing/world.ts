@@ -1,4 +1,5 @@
 import type { RouteEntry } from '../../platform/http/routeTable';
+import type { Environment } from '../../platform/settings';
 import { testServer, type TestTeacher } from '../../testing/harness';
 import { mailServer } from '../../testing/mailServer';
 import { FIXTURES } from './fixtures';
@@ -16,11 +17,16 @@ export interface Call {
 export const nameOf = ({ method, url }: RouteEntry) => `${method} ${url}`;
 
 /** The server with every optional route on, and no rate limit in the way. */
-export async function fullServer() {
+export async function fullServer(settings: Environment = {}) {
   const { env } = await mailServer();
   const server = await testServer({
     local: true,
-    env: { ...env, RATE_LIMIT_FACTOR: '100000', LOG_LEVEL: 'error' },
+    env: {
+      ...env,
+      RATE_LIMIT_FACTOR: '100000',
+      LOG_LEVEL: 'error',
+      ...settings,
+    },
   });
 
   function routeOf(method: string, path: string) {

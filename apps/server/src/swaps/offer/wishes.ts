@@ -1,5 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Db } from '../../platform/database/types';
+import { closeSpells } from '../spells';
 import { swapOffers, swapWishes } from '../tables';
 
 /** Call it in the transaction that changed the offers which `which` selects. */
@@ -13,4 +14,5 @@ export async function rewriteWishes(tx: Db, which: SQL): Promise<void> {
     select id, unnest(desired_provinces), uid, body, specialty, province,
       coalesce(post_kind, ''), coalesce(municipality, province), updated_at
     from ${swapOffers} where status = 'active' and ${which}`);
+  await closeSpells(tx, which);
 }

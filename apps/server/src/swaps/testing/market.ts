@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { beforeEach } from 'vitest';
 import { testServer } from '../../testing/harness';
 import { rewriteWishes } from '../offer/wishes';
+import { openSpells } from '../spells';
 import { swapOffers } from '../tables';
 
 export const MINE = '/swap-offers/mine';
@@ -46,6 +47,7 @@ export async function swapMarket() {
       select uid, '590', '006', ${province}, 'Centro', ${sql.param(desiredProvinces)}::text[],
         'active', ${now} from made`);
     await rewriteWishes(ctx.db, sql`true`);
+    await openSpells(ctx.db, sql`true`);
   }
 
   return { ...server, publisher, crowd, clear };
