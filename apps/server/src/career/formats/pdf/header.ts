@@ -16,6 +16,9 @@ export interface PdfHeader {
   layout: Layout;
 }
 
+export const isSameHeader = (a: PdfHeader, b?: PdfHeader): boolean =>
+  JSON.stringify(a.columns) === JSON.stringify(b?.columns);
+
 export const isHeaderLine = (line: Line): boolean =>
   !/\d{2}/.test(line.text) &&
   line.pieces.some(({ text }) =>
@@ -100,7 +103,8 @@ function meritOf({ from, to, layout }: PdfHeader, lines: Line[]): number {
 function headerAround(
   lines: Line[],
   core: number,
-  floor: number
+  floor: number,
+  known: PdfHeader | undefined
 ): PdfHeader | undefined {
   const mayJoin = (index: number, gap: number): boolean => {
     const { text, size, pieces } = lines[index]!;
@@ -125,15 +129,19 @@ function headerAround(
       const layout = readLayout(columns.map(column => column.text));
       if (layout) readings.push({ from, to, columns, layout });
     }
-  return readings.sort((a, b) => meritOf(b, lines) - meritOf(a, lines))[0];
+  // Under a repeated header, the end of a cut row looks like more of it.
+  return (
+    readings.find(reading => isSameHeader(reading, known)) ??
+    readings.sort((a, b) => meritOf(b, lines) - meritOf(a, lines))[0]
+  );
 }
 
-/** A page's table headers, from the top. */
-export function findHeaders(lines: Line[]): PdfHeader[] {
+/** A page's table headers, from the top. `known` is the last one of the page before. */
+export function findHeaders(lines: Line[], known?: PdfHeader): PdfHeader[] {
   const headers: PdfHeader[] = [];
   for (let index = 0; index < lines.length; index++) {
     if (!isHeaderLine(lines[index]!)) continue;
-    const header = headerAround(lines, index, headers.at(-1)?.to ?? 0);
+    const header = headerAround(lines, index, headers.at(-1)?.to ?? 0, known);
     if (!header || Object.keys(header.layout.columns).length < 2) continue;
     headers.push(header);
     index = header.to - 1;

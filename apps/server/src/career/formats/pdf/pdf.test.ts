@@ -158,6 +158,31 @@ test('a row cut by a page break is put together again', async () => {
   );
 });
 
+test.each([
+  ['close under a repeated header', ['Centro|Desde|Hasta']],
+  ['close above the last row', []],
+])('the end of a cut row, %s, stays with its row', async (_, header) => {
+  const pdf = drawPdf(doc => {
+    const write = (text: string, y: number) => {
+      for (const [at, cell] of text.split('|').entries())
+        doc.fontSize(12).text(cell, 40 + at * 130, y, { lineBreak: false });
+    };
+    write('Centro|Desde|Hasta', 60);
+    write('IES|01/09/2019|30/09/2019', 76);
+    write('Sur', 89.5);
+    write('IES Virgen de la|01/09/2020|30/09/2020', 105.5);
+    doc.addPage();
+    for (const text of header) write(text, 60);
+    write('Cabeza', 75);
+    write('IES Sur|01/09/2021|30/09/2021', 90);
+  });
+  expect((await recordsIn(pdf)).map(record => record.schoolName)).toEqual([
+    'IES Sur',
+    'IES Virgen de la Cabeza',
+    'IES Sur',
+  ]);
+});
+
 test('a fixed-width listing on a turned page', async () => {
   const pdf = drawPdf(doc =>
     doc

@@ -4,9 +4,9 @@ import { titleSubject } from '../../reading/labels';
 import { dateColumns } from '../../reading/layout';
 import { looksLikeSchool } from '../../reading/rowKinds';
 import { EDGE_SLACK, placeLines, type PlacedLine } from './columns';
-import { findHeaders, type PdfHeader } from './header';
+import { findHeaders, isSameHeader, type PdfHeader } from './header';
 import type { Extent, Line } from './lines';
-import { groupLines, standsAlone } from './rows';
+import { groupLines, standsAlone, type Spacing } from './rows';
 
 /** In font sizes: a line further than this from a row is outside the table. */
 const TABLE_REACH = 3.6;
@@ -32,6 +32,7 @@ export class RowCollector {
   readonly rows: Row[] = [];
   private header: PdfHeader | undefined;
   private extents: Extent[] = [];
+  private spacing: Spacing | undefined;
   private page = 0;
   private count = 0;
   /** The last record, while it may still go on at the top of a page. */
@@ -42,12 +43,13 @@ export class RowCollector {
   addPage(lines: Line[]): void {
     [this.page, this.count] = [this.page + 1, 0];
     let from = 0;
-    for (const header of findHeaders(lines)) {
+    for (const header of findHeaders(lines, this.header)) {
       this.addBody(lines.slice(from, header.from), from > 0);
-      const isRepeated =
-        JSON.stringify(header.columns) === JSON.stringify(this.header?.columns);
-      if (!isRepeated)
+      const isRepeated = isSameHeader(header, this.header);
+      if (!isRepeated) {
         this.extents = header.columns.map(column => ({ ...column }));
+        this.spacing = undefined;
+      }
       if (!isRepeated || this.count > 0)
         [this.open, this.carried] = [undefined, undefined];
       this.header = header;
@@ -81,10 +83,12 @@ export class RowCollector {
   private addBody(lines: Line[], isInside: boolean): void {
     const { header } = this;
     if (!header) return lines.forEach(line => this.pushLoose(line));
-    const blocks = groupLines(
+    const { blocks, spacing } = groupLines(
       placeLines(header, this.extents, lines),
-      header.layout
+      header.layout,
+      this.spacing
     );
+    this.spacing = spacing;
     const lastRecord = blocks.findLastIndex(block => block.isRecord);
     let previous: PlacedLine | undefined;
     for (const [index, { lines: own, isRecord }] of blocks.entries()) {

@@ -60,20 +60,38 @@ function findAnchors(lines: PlacedLine[], layout: Layout): number[] {
   });
 }
 
-/** The widest gap that still joins two lines of a cell. `cuts` are where records begin. */
-function wrapLimit(lines: PlacedLine[], size: number, cuts: number[]): number {
-  const rowGap = Math.min(...cuts.map(at => lines[at]!.y - lines[at - 1]!.y));
+/** The least gaps, in points, between a cell's lines and between two records. */
+export interface Spacing {
+  leading: number;
+  rowGap: number;
+}
+
+/** `cuts` are where records begin. A last page may be too short to show both gaps. */
+function spacingOf(
+  lines: PlacedLine[],
+  cuts: number[],
+  known: Spacing = { leading: Infinity, rowGap: Infinity }
+): Spacing {
+  const gaps = cuts.map(at => lines[at]!.y - lines[at - 1]!.y);
   const lastY: number[] = [];
-  let leading = Infinity;
+  let { leading } = known;
   for (const { cells, y } of lines)
     for (const [column, cell] of cells.entries()) {
       if (!cell) continue;
       leading = Math.min(leading, y - (lastY[column] ?? -Infinity));
       lastY[column] = y;
     }
+  return {
+    leading,
+    rowGap: gaps.length > 0 ? Math.min(...gaps) : known.rowGap,
+  };
+}
+
+/** The widest gap that still joins two lines of a cell. Halfway, as printers round both. */
+function wrapLimit({ leading, rowGap }: Spacing, size: number): number {
   return Math.min(
     MAX_LEADING * size,
-    leading < rowGap - SLACK ? rowGap - SLACK : rowGap + SLACK
+    leading < rowGap - SLACK ? (leading + rowGap) / 2 : rowGap + SLACK
   );
 }
 
@@ -103,12 +121,17 @@ function boundary(lines: PlacedLine[], upper: number, lower: number): number {
 }
 
 /** Gathers the wrapped lines of each record around the line of its dates. */
-export function groupLines(lines: PlacedLine[], layout: Layout): Block[] {
+export function groupLines(
+  lines: PlacedLine[],
+  layout: Layout,
+  known?: Spacing
+): { blocks: Block[]; spacing: Spacing } {
   const anchors = findAnchors(lines, layout);
   const cuts = anchors
     .slice(1)
     .map((lower, at) => boundary(lines, anchors[at]!, lower));
-  const limit = wrapLimit(lines, lines[anchors[0] ?? 0]?.size ?? 0, cuts);
+  const spacing = spacingOf(lines, cuts, known);
+  const limit = wrapLimit(spacing, lines[anchors[0] ?? 0]?.size ?? 0);
   const blocks: Block[] = [];
   let next = 0;
   const looseUntil = (end: number): void => {
@@ -131,5 +154,5 @@ export function groupLines(lines: PlacedLine[], layout: Layout): Block[] {
     next = floor = to;
   }
   looseUntil(lines.length);
-  return blocks;
+  return { blocks, spacing };
 }
