@@ -31,7 +31,7 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', lang: 'es', favicon: './assets/favicon.png' },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true, default: false } }],
+    'expo-router',
     'expo-background-task',
     'expo-font',
     [

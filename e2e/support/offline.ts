@@ -17,9 +17,14 @@ export async function untilStored(page: Page, ...texts: string[]) {
       .toContain(words);
 }
 
-/** The screen that the web build fetches last. */
+/** The two screens that the web build fetches apart from the rest. */
 export const untilScreensFetched = (page: Page) =>
-  page.waitForResponse(/\/web\/welcome-\w+\.js$/, { timeout: 60_000 });
+  Promise.all(
+    ['ServiceTimeScreen', 'RouteFormScreen'].map(async name => {
+      const file = new RegExp(`/web/${name}-\\w+\\.js$`);
+      await (await page.waitForResponse(file, { timeout: 60_000 })).finished();
+    })
+  );
 
 export async function expectCutOff(page: Page, label: string) {
   await expect(

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { fetchRemainingScreens } from '@/services/screenFiles';
+import { fetchLargeScreens } from '@/screens/largeScreens';
 import { useIsOnline } from './useIsOnline';
 
 /** Long enough for the first screen to have been drawn and filled. */
@@ -11,7 +11,7 @@ export function useScreensOffline(): void {
   useEffect(() => {
     if (!isOnline) return undefined;
     const timer = setTimeout(
-      () => fetchRemainingScreens().catch(() => undefined),
+      () => fetchLargeScreens().catch(() => undefined),
       DELAY_MS
     );
     return () => clearTimeout(timer);

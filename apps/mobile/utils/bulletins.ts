@@ -1,10 +1,10 @@
 import { t } from 'i18next';
-import {
-  CALL_CATEGORIES,
-  type Call,
-  type CallCategory,
-  type CallQuery,
+import type {
+  Call,
+  CallCategory,
+  CallQuery,
 } from '@trayecto/domain/bulletins/call';
+import { CALL_CATEGORIES } from '@trayecto/domain/bulletins/callRules';
 import type { NewsItem } from '@trayecto/domain/bulletins/news';
 import { matchesSearch } from '@trayecto/domain/bulletins/search';
 import { provinceName } from '@trayecto/domain/catalogue/provinces';

@@ -3,10 +3,8 @@ import {
   type DoubtfulPeriod,
 } from '@trayecto/domain/career/doubtful';
 import type { ServiceRecord } from '@trayecto/domain/career/record';
-import {
-  summarizeCareer,
-  type CareerSummary,
-} from '@trayecto/domain/career/summary';
+import { summarizeCareer } from '@trayecto/domain/career/summary';
+import type { CareerSummary } from '@trayecto/domain/career/summarySchema';
 import {
   uncoveredAppointments,
   type Uncovered,

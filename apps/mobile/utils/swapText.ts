@@ -2,11 +2,8 @@ import { t } from 'i18next';
 import { bodyName, specialtyName } from '@trayecto/domain/catalogue/bodies';
 import { provinceName } from '@trayecto/domain/catalogue/provinces';
 import { madridDay } from '@trayecto/domain/common/madrid';
-import {
-  COUNT_CEILING,
-  type FoundOffer,
-  type OfferFilter,
-} from '@trayecto/domain/swaps/finding';
+import type { FoundOffer, OfferFilter } from '@trayecto/domain/swaps/finding';
+import { COUNT_CEILING } from '@trayecto/domain/common/limits';
 import { kindsDiffer } from '@trayecto/domain/swaps/matching';
 import type { OwnOffer, SwapOffer } from '@trayecto/domain/swaps/offer';
 import { formatDay } from './format';

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { isClosed, type Call } from '@trayecto/domain/bulletins/call';
+import type { Call } from '@trayecto/domain/bulletins/call';
+import { isClosed } from '@trayecto/domain/bulletins/callRules';
 import type { NewsItem } from '@trayecto/domain/bulletins/news';
 import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Layout';

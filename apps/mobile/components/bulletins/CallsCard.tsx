@@ -1,10 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  listsAndAssignmentsFirst,
-  type Call,
-} from '@trayecto/domain/bulletins/call';
+import type { Call } from '@trayecto/domain/bulletins/call';
+import { listsAndAssignmentsFirst } from '@trayecto/domain/bulletins/callRules';
 import { IndependenceNotice } from '@/components/legal/IndependenceNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Block } from '@/components/ui/Block';

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BulletinKind } from '@trayecto/domain/bulletins/bulletin';
-import { MAX_PAGE_SIZE } from '@trayecto/domain/common/schemas';
+import { MAX_PAGE_SIZE } from '@trayecto/domain/common/limits';
 import { DraftCard } from '@/components/editor/DraftCard';
 import { EditorLinks } from '@/components/editor/EditorLinks';
 import { ReviewBar } from '@/components/editor/ReviewBar';

@@ -1,4 +1,5 @@
-import { MAX_PAGE_SIZE, type Page } from '@trayecto/domain/common/schemas';
+import type { Page } from '@trayecto/domain/common/schemas';
+import { MAX_PAGE_SIZE } from '@trayecto/domain/common/limits';
 import type { Notification } from '@trayecto/domain/notifications/schemas';
 import { accountStorage } from '../accountStorage';
 import { request } from '../api';

@@ -1,9 +1,6 @@
 import { PROVINCES } from '@trayecto/domain/catalogue/provinces';
-import {
-  COUNT_CEILING,
-  type Outlook,
-  type ProvinceCount,
-} from '@trayecto/domain/swaps/finding';
+import type { Outlook, ProvinceCount } from '@trayecto/domain/swaps/finding';
+import { COUNT_CEILING } from '@trayecto/domain/common/limits';
 import { POST_KINDS } from '@trayecto/domain/swaps/matching';
 import { sql } from 'drizzle-orm';
 import { findProfile } from '../accounts/profiles';

@@ -1,11 +1,11 @@
 import { isDay } from '../common/day';
 import {
   idSchema,
-  MAX_PAGE_SIZE,
   pageQuerySchema,
   requiredText,
   textSchema,
 } from '../common/schemas';
+import { MAX_PAGE_SIZE } from '../common/limits';
 import { z } from '../common/zod';
 
 /** A bulletin is a call or a news item. Each kind is also its path in the API. */

@@ -9,15 +9,10 @@ import {
   bulletinSchema,
   instantInputSchema,
 } from './bulletin';
+import { CALL_CATEGORIES } from './callRules';
 
 export const MAX_SUMMARY = 10_000;
 
-export const CALL_CATEGORIES = [
-  'exam',
-  'sub_list',
-  'job_pool',
-  'assignment',
-] as const;
 const categorySchema = z.enum(CALL_CATEGORIES, 'Elige una categoría');
 export type CallCategory = z.infer<typeof categorySchema>;
 
@@ -64,15 +59,4 @@ export function closesTooEarly(
   closesAt: string | null | undefined
 ): boolean {
   return !!closesAt && madridDay(new Date(closesAt)) < publishedOn;
-}
-
-export function isClosed({ closesAt }: Call, now: Date): boolean {
-  return closesAt !== null && new Date(closesAt) <= now;
-}
-
-/** Substitute lists and assignments first, otherwise in the order given. */
-export function listsAndAssignmentsFirst(calls: Call[]): Call[] {
-  const leads = ({ category }: Call): boolean =>
-    category === 'sub_list' || category === 'assignment';
-  return [...calls.filter(leads), ...calls.filter(call => !leads(call))];
 }

@@ -1,7 +1,7 @@
 import { isDay } from './day';
+import { MAX_PAGE_SIZE } from './limits';
 import { z } from './zod';
 
-export const MAX_PAGE_SIZE = 100;
 const DEFAULT_PAGE_SIZE = 50;
 
 export const idSchema = z.uuid();

@@ -48,9 +48,6 @@ export type ChainQuery = z.output<typeof chainQuerySchema>;
 export const chainSchema = z.object({ offers: z.array(swapOfferSchema) });
 export type Chain = z.infer<typeof chainSchema>;
 
-/** Counting stops here, so that a crowded specialty costs no more than another. */
-export const COUNT_CEILING = 100;
-
 const provinceCountSchema = z.object({
   province: z.string(),
   count: z.number(),

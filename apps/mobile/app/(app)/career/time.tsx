@@ -1,1 +1,1 @@
-export { default } from '@/screens/career/ServiceTimeScreen';
+export { ServiceTimeScreen as default } from '@/screens/largeScreens';

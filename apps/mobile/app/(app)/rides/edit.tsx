@@ -1,1 +1,1 @@
-export { default } from '@/screens/rides/RouteFormScreen';
+export { RouteFormScreen as default } from '@/screens/largeScreens';

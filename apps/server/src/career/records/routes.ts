@@ -8,10 +8,8 @@ import {
   recordQuerySchema,
   serviceRecordSchema,
 } from '@trayecto/domain/career/record';
-import {
-  careerSummarySchema,
-  summarizeCareer,
-} from '@trayecto/domain/career/summary';
+import { summarizeCareer } from '@trayecto/domain/career/summary';
+import { careerSummarySchema } from '@trayecto/domain/career/summarySchema';
 import { pageOf } from '@trayecto/domain/common/schemas';
 import type { App } from '../../platform/area';
 import type { Context } from '../../platform/context';
