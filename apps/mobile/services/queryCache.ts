@@ -46,7 +46,7 @@ const isRefusal = (error: Error): boolean =>
 /** A query client and its storage, for one account or (null) for nobody. */
 export function createQueryCache(
   uid: string | null
-): Pick<PersistQueryClientProviderProps, 'client' | 'persistOptions'> {
+): Omit<PersistQueryClientProviderProps, 'children'> {
   const client: QueryClient = new QueryClient({
     queryCache: new QueryCache({
       onError(error) {
@@ -65,6 +65,8 @@ export function createQueryCache(
   });
   return {
     client,
+    // What was stored is shown at once and reloaded, however recent it is.
+    onSuccess: () => client.invalidateQueries({ refetchType: 'none' }),
     persistOptions: {
       persister: createAsyncStoragePersister({
         storage: accountStorage(uid),
