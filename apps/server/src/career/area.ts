@@ -11,11 +11,10 @@ export const careerArea: Area = {
   async routes(app, ctx) {
     // The embedded database has one process, so a run found at start is a crash's.
     if (!ctx.settings.DATABASE_URL) await failRuns(ctx, 'TIMEOUT');
-    const files = new FileReader();
     historyRoutes(app, ctx);
     recordRoutes(app, ctx);
-    syncRoutes(app, ctx, files);
-    await importRoutes(app, ctx, files);
+    syncRoutes(app, ctx);
+    await importRoutes(app, ctx, new FileReader());
   },
   export: async (ctx, uid) => ({
     serviceRecords: await loadHistory(ctx.db, uid),

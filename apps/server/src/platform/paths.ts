@@ -1,5 +1,6 @@
+import { createRequire } from 'node:module';
 import { dirname, join } from 'node:path';
-import { fileURLToPath } from 'node:url';
+import { fileURLToPath, pathToFileURL } from 'node:url';
 
 const thisFile = fileURLToPath(import.meta.url);
 const isBundled = thisFile.endsWith('.js');
@@ -25,6 +26,9 @@ export function childModule(name: string): {
     ? { path: join(root, 'dist/server', `${name}.js`), execArgv: [] }
     : {
         path: join(root, 'apps/server/src', `${name}.ts`),
-        execArgv: ['--import', 'tsx'],
+        execArgv: [
+          '--import',
+          pathToFileURL(createRequire(thisFile).resolve('tsx')).href,
+        ],
       };
 }

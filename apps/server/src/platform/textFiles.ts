@@ -23,3 +23,12 @@ export function parseCsv(text: string, delimiter: string): string[][] {
     trim: delimiter !== '\t',
   });
 }
+
+/** One line with single spaces, and nothing invisible or unstorable. */
+export function tidy(text: string): string {
+  return text
+    .replace(/[\0\u00ad\u200b\u200e\u200f\ufeff\ud800-\udfff]/gu, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .normalize();
+}

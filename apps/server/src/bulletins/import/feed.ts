@@ -3,8 +3,8 @@ import { MAX_BODY } from '@trayecto/domain/bulletins/news';
 import { shorten } from '@trayecto/domain/common/text';
 import { escapeUTF8 } from 'entities';
 import { parseFeed } from 'feedsmith';
-import { parseHtml, visibleLines } from '../../career/formats/dom';
-import type { Page } from '../../career/portal/page';
+import { parseHtml, visibleLines } from '../../platform/web/dom';
+import type { Page } from '../../platform/web/page';
 import { readFeedDate } from './feedDate';
 import { SourceChanged, type Finding, type Reading } from './reading';
 

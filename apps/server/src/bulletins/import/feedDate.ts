@@ -1,6 +1,6 @@
 import { isDay } from '@trayecto/domain/common/day';
 import { madridInstant } from '@trayecto/domain/common/madrid';
-import { readDate } from '../../career/reading/dates';
+import { readDate } from '../../platform/writtenDates';
 
 const LONGEST_DATE = 100;
 const WEEKDAY = /^\p{L}+\.?,\s*/u;
@@ -17,6 +17,7 @@ export function readFeedDate(text: string): Date | null {
   if (!day) return null;
   const [, hour = '0', minute = '00', second = '00', zone = ''] =
     TIME.exec(text) ?? [];
+  if (+hour > 24 || +minute > 59) return null;
   const time = `${hour.padStart(2, '0')}:${minute}`;
   const instant = MADRID_ZONES.test(zone)
     ? madridInstant(day, time).getTime() + Number(second) * 1000

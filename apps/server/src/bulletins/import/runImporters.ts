@@ -1,6 +1,6 @@
-import { SyncFailure } from '../../career/portal/failure';
 import { inTransaction, type Context } from '../../platform/context';
 import type { Job } from '../../platform/jobs';
+import { VisitFailure } from '../../platform/web/failure';
 import { recordCheck, type CheckResult } from './checks';
 import { SourceChanged, type Reading } from './reading';
 import { readSource, shownAddress, sourcesOf, type Source } from './sources';
@@ -19,14 +19,10 @@ export type Report = CheckResult & Pick<Attempt, 'reason'> & { source: Source };
 function failureOf(error: unknown): Omit<Attempt, 'findings'> {
   if (error instanceof SourceChanged)
     return { outcome: 'changed', reason: error.message };
-  if (!(error instanceof SyncFailure))
+  if (!(error instanceof VisitFailure))
     return { outcome: 'changed', reason: 'the answer is in an unknown format' };
-  if (error.code === 'TIMEOUT')
-    return { outcome: 'down', reason: 'it took too long' };
-  return {
-    outcome: error.code === 'PORTAL_DOWN' ? 'down' : 'changed',
-    reason: error.reason.replace(/.*PORTAL_ORIGINS/, 'a forbidden redirect'),
-  };
+  const { kind, reason } = error;
+  return { outcome: kind === 'strange' ? 'changed' : 'down', reason };
 }
 
 async function attempt(source: Source, signal: AbortSignal): Promise<Attempt> {

@@ -3,9 +3,13 @@ import { PROVINCES } from '@trayecto/domain/catalogue/provinces';
 import type { Day } from '@trayecto/domain/common/day';
 import { fold, shorten } from '@trayecto/domain/common/text';
 import { z } from '@trayecto/domain/common/zod';
-import type { Page } from '../../career/portal/page';
-import { DATES_IN_TEXT, readDate } from '../../career/reading/dates';
-import { tidy } from '../../career/reading/words';
+import { tidy } from '../../platform/textFiles';
+import type { Page } from '../../platform/web/page';
+import {
+  DATES_IN_TEXT,
+  readDate,
+  spanishDay,
+} from '../../platform/writtenDates';
 import { SourceChanged, type Reading } from './reading';
 import type { SourceBrowser } from './sourceBrowser';
 
@@ -70,13 +74,12 @@ export async function readSipri(browser: SourceBrowser): Promise<Reading> {
   if (groups.flatMap(({ own }) => own).length < posts.length)
     throw new SourceChanged('a post is in no known province');
 
-  const shownDay = day.split('-').toReversed().join('/');
   const findings = groups.map(({ code, name, own }) => ({
     key: `sipri ${day} ${code}`,
     call: {
       category: 'sub_list' as const,
       province: code,
-      title: `Vacantes y sustituciones del ${shownDay}: ${own.length} ${own.length === 1 ? 'puesto' : 'puestos'} en ${name}`,
+      title: `Vacantes y sustituciones del ${spanishDay(day)}: ${own.length} ${own.length === 1 ? 'puesto' : 'puestos'} en ${name}`,
       summary: summaryOf(own),
       publishedOn: day,
       sourceRef: browser.address.href,

@@ -1,5 +1,5 @@
-import { Browser, type Submission } from '../../career/portal/browser';
-import type { Page } from '../../career/portal/page';
+import { Browser, type Submission } from '../../platform/web/browser';
+import type { Page } from '../../platform/web/page';
 import { SourceChanged } from './reading';
 
 /** SIPRI's pages of these names list people and their ID numbers. */

@@ -1,8 +1,8 @@
 import { CsvError } from 'csv-parse/sync';
 import { parseCsv } from '../../platform/textFiles';
+import { tidy } from '../../platform/textFiles';
 import { Unreadable, type Grid, type Row } from '../reading/grid';
 import { readLayout } from '../reading/layout';
-import { tidy } from '../reading/words';
 import { unguard } from './formula';
 
 const SPACES = / {2,}/;

@@ -1,10 +1,10 @@
 import { selectOne } from 'css-select';
 import type { AnyNode, Document, Element } from 'domhandler';
-import { looksLikeDate } from '../reading/dates';
+import { isHidden, isInline, textOf, walk } from '../../platform/web/dom';
+import { looksLikeDate } from '../../platform/writtenDates';
 import type { Grid } from '../reading/grid';
 import { readLayout } from '../reading/layout';
 import { valuesOf } from '../reading/rowKinds';
-import { isHidden, isInline, textOf, walk } from './dom';
 import { Outline } from './htmlOutline';
 import { panelNames } from './htmlPanels';
 import { HtmlTable } from './htmlTable';

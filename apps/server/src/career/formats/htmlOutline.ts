@@ -1,5 +1,5 @@
+import { tidy } from '../../platform/textFiles';
 import { titleSubject } from '../reading/labels';
-import { tidy } from '../reading/words';
 
 /** The headings in force at a point of a page. */
 export class Outline {

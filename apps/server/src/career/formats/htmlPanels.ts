@@ -1,6 +1,6 @@
 import { selectAll } from 'css-select';
 import type { AnyNode, Document, Element } from 'domhandler';
-import { textOf } from './dom';
+import { textOf } from '../../platform/web/dom';
 
 /** The names of tab panels and labelled regions, which are written elsewhere on the page. */
 export function panelNames(document: Document): Map<Element, string> {

@@ -1,8 +1,8 @@
 import type { Element } from 'domhandler';
-import { countDates } from '../reading/dates';
+import { tidy } from '../../platform/textFiles';
+import { countDates } from '../../platform/writtenDates';
 import type { Row } from '../reading/grid';
 import { saysNoRecords } from '../reading/rowKinds';
-import { tidy } from '../reading/words';
 
 const MAX_COLUMNS = 100;
 

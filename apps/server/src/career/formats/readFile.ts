@@ -1,11 +1,12 @@
 import { MAX_IMPORT_ROWS } from '@trayecto/domain/career/import';
 import { decodeFile } from '../../platform/textFiles';
+import { parseHtml } from '../../platform/web/dom';
+import { VisitFailure } from '../../platform/web/failure';
+import { isPdf } from '../../platform/web/isPdf';
 import { TooLarge, Unreadable, type Grid, type Table } from '../reading/grid';
 import { readTables } from '../reading/readTables';
 import { delimitedGrid } from './delimited';
-import { parseHtml } from './dom';
 import { htmlGrids, pageTitle } from './htmlGrids';
-import { isPdf } from './isPdf';
 
 /** Room for titles, repeated headers and totals around the records. */
 const MAX_GRID_ROWS = 3 * MAX_IMPORT_ROWS;
@@ -56,6 +57,8 @@ export async function readFile(
   if (bytes.length === 0) throw new Unreadable('El archivo está vacío.');
   const grids = await gridsOf(bytes).catch((error: unknown) => {
     if (error instanceof Unreadable) throw error;
+    if (error instanceof VisitFailure)
+      throw new Unreadable('La página web está mal formada.');
     throw new Unreadable(
       'El archivo está dañado o incompleto. Descárgalo de nuevo.'
     );

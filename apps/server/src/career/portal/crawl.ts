@@ -1,14 +1,14 @@
+import type { Browser } from '../../platform/web/browser';
+import type { Page } from '../../platform/web/page';
 import { htmlGrids, pageTitle } from '../formats/htmlGrids';
 import { UnknownHeadings, type Table } from '../reading/grid';
 import { isVague, subjectOf } from '../reading/labels';
 import { readTables } from '../reading/readTables';
 import vocabulary from '../reading/vocabulary.json';
-import type { Browser } from './browser';
 import { notUnderstood } from './failure';
 import { frames, menuLinks, recordLinks, type Link } from './links';
 import { findLoginForm } from './loginForm';
 import { uselessPage } from './notices';
-import type { Page } from './page';
 import { hasUnreachableNext, pagerLinks } from './pager';
 import { isDeclaredEmpty, isHeadedAsRecords, showsDates } from './pageVerdict';
 

@@ -1,8 +1,9 @@
+import { VisitFailure } from '../../platform/web/failure';
+import { Page } from '../../platform/web/page';
 import { FileReader } from '../formats/fileReader';
 import { Unreadable, type Table } from '../reading/grid';
 import { menuLinks, recordLinks } from './links';
 import { findLoginForm } from './loginForm';
-import { Page } from './page';
 import { pagerLinks } from './pager';
 
 /** A saved page has no address, but its links need one to be resolved. */
@@ -51,7 +52,8 @@ export async function describePage(
       isUseful: true,
     };
   } catch (error) {
-    if (!(error instanceof Unreadable)) throw error;
+    if (!(error instanceof Unreadable || error instanceof VisitFailure))
+      throw error;
     return {
       lines: [...navigation, `No records: ${error.message}`],
       // A login or a menu is understood without a table; a broken row is not.

@@ -3,12 +3,19 @@ import type { SyncStage } from '@trayecto/domain/career/sync';
 import { ReaderBusy, type FileReader } from '../formats/fileReader';
 import { distinctRecords } from '../reading/distinct';
 import { Unreadable, type ReadRecord, type Table } from '../reading/grid';
-import { Browser } from './browser';
+import { VisitFailure } from '../../platform/web/failure';
+import { PortalBrowser } from './portalBrowser';
 import { Crawl } from './crawl';
-import { notUnderstood, tookTooLong } from './failure';
+import { notUnderstood, SyncFailure, tookTooLong } from './failure';
 import { fillIn, type Credentials } from './fillIn';
 import { findLogin } from './findLogin';
 import { checkSignedIn } from './signIn';
+
+const CODES = {
+  down: 'PORTAL_DOWN',
+  slow: 'TIMEOUT',
+  strange: 'PORTAL_CHANGED',
+} as const;
 
 export interface PortalVisit {
   url: string;
@@ -25,7 +32,7 @@ export async function fetchCareer(
   credentials: Credentials
 ): Promise<ReadRecord[]> {
   const start = new URL(url);
-  const browser = new Browser(
+  const browser = new PortalBrowser(
     [url, ...origins].map(address => new URL(address).origin),
     signal
   );
@@ -44,6 +51,8 @@ export async function fetchCareer(
     await onStage('reading');
     return distinctRecords(await new Crawl(browser, readPdf).from(home));
   } catch (error) {
+    if (error instanceof VisitFailure)
+      throw new SyncFailure(CODES[error.kind], error.reason);
     if (error instanceof Unreadable)
       throw notUnderstood('a table cannot be read');
     if (error instanceof ReaderBusy) throw tookTooLong();

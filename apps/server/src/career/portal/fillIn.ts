@@ -1,10 +1,10 @@
 import type { Element } from 'domhandler';
 import iconv from 'iconv-lite';
-import { textOf } from '../formats/dom';
-import type { Submission } from './browser';
+import type { Submission } from '../../platform/web/browser';
+import { textOf } from '../../platform/web/dom';
+import { select, type Page } from '../../platform/web/page';
 import { notUnderstood } from './failure';
 import { describe, isTextField, typeOf, type LoginForm } from './loginForm';
-import { select, type Page } from './page';
 
 export interface Credentials {
   username: string;

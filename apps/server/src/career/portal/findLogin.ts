@@ -1,9 +1,9 @@
-import type { Browser } from './browser';
+import type { Browser } from '../../platform/web/browser';
+import type { Page } from '../../platform/web/page';
 import type { SyncFailure } from './failure';
 import { frames, loginLinks, recordLinks } from './links';
 import { findLoginForm, type LoginForm } from './loginForm';
 import { uselessPage } from './notices';
-import type { Page } from './page';
 
 const MAX_PAGES_TO_LOGIN = 5;
 

@@ -1,10 +1,11 @@
 import type { Element } from 'domhandler';
-import { closest, textOf } from '../formats/dom';
-import { looksLikeDate, splitRange } from '../reading/dates';
+import { closest, textOf } from '../../platform/web/dom';
+import { select, type Page } from '../../platform/web/page';
+import { looksLikeDate } from '../../platform/writtenDates';
+import { splitRange } from '../reading/dates';
 import { namesRecords } from '../reading/labels';
 import vocabulary from '../reading/vocabulary.json';
 import { Phrases, wordsOf } from '../reading/words';
-import { select, type Page } from './page';
 
 export interface Link {
   url: URL;

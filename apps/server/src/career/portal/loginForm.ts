@@ -1,6 +1,6 @@
 import type { Element } from 'domhandler';
-import { closest, isHidden } from '../formats/dom';
-import type { Page } from './page';
+import { closest, isHidden } from '../../platform/web/dom';
+import type { Page } from '../../platform/web/page';
 
 export interface LoginForm {
   form: Element;

@@ -1,7 +1,7 @@
+import type { Page } from '../../platform/web/page';
 import vocabulary from '../reading/vocabulary.json';
 import { Phrases, wordsOf } from '../reading/words';
 import { notUnderstood, SyncFailure } from './failure';
-import type { Page } from './page';
 
 const { locked, secondFactor, rejected, down, hypothetical } =
   vocabulary.notices;

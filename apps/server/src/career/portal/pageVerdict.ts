@@ -1,9 +1,9 @@
-import { textOf } from '../formats/dom';
-import { countDates } from '../reading/dates';
+import { textOf } from '../../platform/web/dom';
+import type { Page } from '../../platform/web/page';
+import { countDates } from '../../platform/writtenDates';
 import { namesRecords } from '../reading/labels';
 import { saysNoRecords, saysNotLoaded } from '../reading/rowKinds';
 import { states } from './notices';
-import type { Page } from './page';
 
 /** More than a "last visit" line has. With no table, records in some other shape. */
 export const showsDates = (page: Page): boolean =>

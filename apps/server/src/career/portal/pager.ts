@@ -1,9 +1,9 @@
 import type { Element } from 'domhandler';
-import { closest, textOf } from '../formats/dom';
+import { closest, textOf } from '../../platform/web/dom';
+import type { Page } from '../../platform/web/page';
 import vocabulary from '../reading/vocabulary.json';
 import { Phrases, wordsOf } from '../reading/words';
 import { isDetail, safeAnchors, type Anchor, type Link } from './links';
-import type { Page } from './page';
 
 const NEXT = new Phrases(vocabulary.links.next);
 

@@ -1,9 +1,9 @@
-import { textOf } from '../formats/dom';
+import { textOf } from '../../platform/web/dom';
+import type { Page } from '../../platform/web/page';
 import { notUnderstood, SyncFailure } from './failure';
 import { frames, menuLinks, recordLinks } from './links';
 import { findLoginForm, isTextField } from './loginForm';
 import { states, uselessPage } from './notices';
-import type { Page } from './page';
 
 const ONE_TIME_CODE = /otp|one-time|2fa|mfa|^token\b/i;
 

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { isOpenEnd, readDate, splitRange } from './dates';
+import { readDate } from '../../platform/writtenDates';
+import { isOpenEnd, splitRange } from './dates';
 
 test.each([
   '01/09/2024',

@@ -1,4 +1,4 @@
-import { looksLikeDate, readDate } from './dates';
+import { looksLikeDate, readDate } from '../../platform/writtenDates';
 import { hasStartAndEnd, readLayout, type Layout } from './layout';
 import { dateTexts } from './readRecord';
 import { valuesOf } from './rowKinds';

@@ -1,4 +1,5 @@
-import { countDates } from './dates';
+import { tidy } from '../../platform/textFiles';
+import { countDates } from '../../platform/writtenDates';
 import { hasDates, headerAt } from './findHeader';
 import { UnknownHeadings, Unreadable, type Row, type Table } from './grid';
 import { isRecordType, titleSubject, type Subject } from './labels';
@@ -13,7 +14,6 @@ import {
   saysNotLoaded,
   valuesOf,
 } from './rowKinds';
-import { tidy } from './words';
 
 const UNKNOWN_HEADINGS =
   'no se reconocen los encabezados de su tabla; debe tener columnas como «Centro», «Desde» y «Hasta»';

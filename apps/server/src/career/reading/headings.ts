@@ -1,4 +1,4 @@
-import { countDates } from './dates';
+import { countDates } from '../../platform/writtenDates';
 import vocabulary from './vocabulary.json';
 import { Phrases, wordsOf } from './words';
 

@@ -1,5 +1,5 @@
 import type { RecordType } from '@trayecto/domain/career/record';
-import { looksLikeDate } from './dates';
+import { looksLikeDate } from '../../platform/writtenDates';
 import {
   readHeading,
   readStackedHeading,

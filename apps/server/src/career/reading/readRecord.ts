@@ -5,12 +5,13 @@ import {
 } from '@trayecto/domain/career/record';
 import { UNNAMED_SCHOOL } from '@trayecto/domain/career/school';
 import type { Day } from '@trayecto/domain/common/day';
-import { isOpenEnd, looksLikeDate, readDate, splitRange } from './dates';
+import { tidy } from '../../platform/textFiles';
+import { looksLikeDate, readDate } from '../../platform/writtenDates';
+import { isOpenEnd, splitRange } from './dates';
 import { Unreadable, type ReadRecord, type Row } from './grid';
 import { readHeading, type Field } from './headings';
 import { typeNamed } from './labels';
 import { dateColumns, type Layout } from './layout';
-import { tidy } from './words';
 
 /** What a row inherits from its table. */
 export interface RowContext {

@@ -1,9 +1,9 @@
+import { tidy } from '../../platform/textFiles';
 import { hasDates } from './findHeader';
 import type { Grid, Table } from './grid';
 import { GridReader } from './gridReader';
 import { subjectOf, type Subject } from './labels';
 import type { Layout } from './layout';
-import { tidy } from './words';
 
 /**
  * Finds the tables of a career in any format's grids and reads them by their

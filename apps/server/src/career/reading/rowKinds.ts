@@ -1,4 +1,4 @@
-import { looksLikeDate } from './dates';
+import { looksLikeDate } from '../../platform/writtenDates';
 import vocabulary from './vocabulary.json';
 import { Phrases, wordsOf } from './words';
 

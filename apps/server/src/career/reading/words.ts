@@ -45,12 +45,3 @@ export class Phrases {
     return words.replace(this.anywhere, '').replace(/ +/g, ' ').trim();
   }
 }
-
-/** One line with single spaces, and nothing invisible or unstorable. */
-export function tidy(text: string): string {
-  return text
-    .replace(/[\0\u00ad\u200b\u200e\u200f\ufeff\ud800-\udfff]/gu, '')
-    .replace(/\s+/g, ' ')
-    .trim()
-    .normalize();
-}

@@ -1,8 +1,8 @@
 import type { RecordType, ServiceRecord } from '@trayecto/domain/career/record';
 import { SHORT_NOTICE } from '@trayecto/domain/legal/disclaimer';
 import { stringify } from 'csv-stringify/sync';
+import { spanishDay } from '../../platform/writtenDates';
 import { FORMULA_START } from '../formats/formula';
-import { spanishDay } from './store';
 
 const TYPE_NAMES: Record<RecordType, string> = {
   service_period: 'Periodo de servicio',

@@ -11,6 +11,7 @@ import { prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/types';
 import { offeredValues } from '../../platform/database/upsert';
 import { conflict } from '../../platform/errors';
+import { spanishDay } from '../../platform/writtenDates';
 import { serviceRecords, type RecordRow } from '../tables';
 
 export const NEWEST_FIRST = [
@@ -20,10 +21,6 @@ export const NEWEST_FIRST = [
 
 export const ownRecord = (uid: string, id: string): SQL | undefined =>
   and(eq(serviceRecords.uid, uid), eq(serviceRecords.id, id));
-
-/** `2024-09-01` as `01/09/2024`. */
-export const spanishDay = (day: string): string =>
-  day.split('-').reverse().join('/');
 
 export function toRecord(row: RecordRow): ServiceRecord {
   return {

@@ -8,15 +8,16 @@ import { pageOf, pageQuerySchema } from '@trayecto/domain/common/schemas';
 import type { App } from '../../platform/area';
 import type { Context } from '../../platform/context';
 import { idParams } from '../../platform/http/schemas';
-import type { FileReader } from '../formats/fileReader';
+import { PortalVisitor } from '../portal/portalVisitor';
 import { findRun, listRuns } from './runs';
 import { runSync } from './runSync';
 
-export function syncRoutes(app: App, ctx: Context, files: FileReader): void {
+export function syncRoutes(app: App, ctx: Context): void {
+  const portal = new PortalVisitor();
   app.post(
     '/sync',
     { schema: { body: syncInputSchema, response: { 200: syncResultSchema } } },
-    ({ teacher, body }) => runSync(ctx, files, teacher.uid, body)
+    ({ teacher, body }) => runSync(ctx, portal, teacher.uid, body)
   );
   app.get(
     '/sync/options',

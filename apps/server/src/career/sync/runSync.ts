@@ -8,10 +8,9 @@ import { holdAccounts } from '../../accounts/locks';
 import { inTransaction, type Context } from '../../platform/context';
 import { ApiError } from '../../platform/errors';
 import { enforceLimit } from '../../platform/limits';
-import type { FileReader } from '../formats/fileReader';
 import { SYNCS } from '../limits';
 import { SyncFailure, tookTooLong } from '../portal/failure';
-import { fetchCareer } from '../portal/fetchCareer';
+import type { PortalVisitor } from '../portal/portalVisitor';
 import { syncRuns } from '../tables';
 import { commitRun } from './commit';
 import { syncRefusal } from './refusals';
@@ -20,7 +19,7 @@ import { failRuns, LEASE_MS, startRun, updateRun } from './runs';
 /** The credentials go from the request to the portal, and nowhere else. */
 export async function runSync(
   ctx: Context,
-  files: FileReader,
+  portal: PortalVisitor,
   uid: string,
   { runId, ...credentials }: SyncInput
 ): Promise<SyncResult> {
@@ -52,8 +51,8 @@ export async function runSync(
   };
 
   try {
-    const records = await fetchCareer(
-      { url, origins, files, signal, onStage },
+    const records = await portal.visit(
+      { url, origins, signal, onStage },
       credentials
     );
     await onStage('saving');

@@ -1,7 +1,10 @@
+import { ChildProcess } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { sql } from 'drizzle-orm';
-import { describe, expect, test } from 'vitest';
+import { Parser } from 'htmlparser2';
+import { describe, expect, test, vi } from 'vitest';
 import { testServer, type TestTeacher } from '../../testing/harness';
+import { PortalVisitor } from '../portal/portalVisitor';
 import { syncRuns } from '../tables';
 import {
   fakePortal,
@@ -16,6 +19,7 @@ import {
 import { tablesPdf } from '../testing/pdf';
 import { CREDENTIALS } from '../testing/visit';
 import { LEASE_MS, startRun } from './runs';
+import { runSync } from './runSync';
 
 const portal = await fakePortal();
 const { ctx, clock, teacher, logs } = await testServer({
@@ -298,6 +302,25 @@ describe('runs', () => {
     ]);
     expect(await sync(bea, [OTHER])).toEqual({ added: 1, updated: 0 });
   });
+});
+
+test('a page is parsed outside the server, whose next sync outlives that process', async () => {
+  const ana = await teacher();
+  const parse = vi.spyOn(Parser.prototype, 'end');
+  const fork = vi.spyOn(ChildProcess.prototype as any, 'spawn');
+  const visitor = new PortalVisitor();
+  const run = () => runSync(ctx, visitor, ana.uid, CREDENTIALS);
+
+  portal.serve({
+    '/servicios': () => (fork.mock.contexts[0] as ChildProcess).kill('SIGKILL'),
+  });
+  await expect(run()).rejects.toMatchObject({ code: 'TIMEOUT' });
+  portal.serve({});
+  expect(await run()).toEqual({ added: 1, updated: 0 });
+  expect(await run()).toEqual({ added: 0, updated: 0 });
+  expect(fork).toHaveBeenCalledTimes(2);
+  expect(parse).not.toHaveBeenCalled();
+  vi.restoreAllMocks();
 });
 
 test('credentials reach no table, log or answer, even when the portal echoes them', async () => {

@@ -1,6 +1,6 @@
 import { addDays } from '@trayecto/domain/common/day';
+import { spanishDay } from '../../platform/writtenDates';
 import { readFile } from '../formats/readFile';
-import { spanishDay } from '../records/store';
 
 const SCHOOLS = [
   '41011129 - I.E.S. Ejemplo',

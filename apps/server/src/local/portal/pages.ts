@@ -1,6 +1,6 @@
 import type { RecordType } from '@trayecto/domain/career/record';
 import type { Facts } from '../../career/reading/identity';
-import { spanishDay } from '../../career/records/store';
+import { spanishDay } from '../../platform/writtenDates';
 
 const ROWS_PER_PAGE = 15;
 

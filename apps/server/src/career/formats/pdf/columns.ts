@@ -1,4 +1,5 @@
-import { countDates, isOpenEnd, looksLikeDate } from '../../reading/dates';
+import { countDates, looksLikeDate } from '../../../platform/writtenDates';
+import { isOpenEnd } from '../../reading/dates';
 import { dateColumns } from '../../reading/layout';
 import type { PdfHeader } from './header';
 import { overlap, type Extent, type Line, type Piece } from './lines';

@@ -1,5 +1,5 @@
-import { DATES_IN_TEXT } from '../../reading/dates';
-import { tidy } from '../../reading/words';
+import { tidy } from '../../../platform/textFiles';
+import { DATES_IN_TEXT } from '../../../platform/writtenDates';
 import type { Glyph } from './glyphs';
 
 export interface Extent {

@@ -1,4 +1,4 @@
-import { countDates } from '../../reading/dates';
+import { countDates } from '../../../platform/writtenDates';
 import { isFooter } from '../../reading/rowKinds';
 import { isHeaderLine } from './header';
 import type { Line } from './lines';

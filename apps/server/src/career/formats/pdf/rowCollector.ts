@@ -1,4 +1,4 @@
-import { countDates } from '../../reading/dates';
+import { countDates } from '../../../platform/writtenDates';
 import type { Row } from '../../reading/grid';
 import { titleSubject } from '../../reading/labels';
 import { dateColumns } from '../../reading/layout';

@@ -1,7 +1,6 @@
 import { CookieJar } from 'tough-cookie';
-import { isLoopback } from '../../platform/settings';
-import { notUnderstood, SyncFailure, tookTooLong } from './failure';
-import { isSignOutAddress } from './links';
+import { isLoopback } from '../settings';
+import { VisitFailure } from './failure';
 import { Page } from './page';
 
 const MEGABYTE = 1024 * 1024;
@@ -11,6 +10,9 @@ const LIMITS = {
   pageBytes: 5 * MEGABYTE,
   totalBytes: 30 * MEGABYTE,
 };
+
+const strange = (reason: string): VisitFailure =>
+  new VisitFailure('strange', reason);
 
 export interface Submission {
   body: string;
@@ -22,6 +24,7 @@ export interface Submission {
 /** One run's visit: it keeps cookies, and goes nowhere but the given origins. */
 export class Browser {
   private readonly jar = new CookieJar(undefined, { looseMode: true });
+  protected readonly offLimits: string = 'a forbidden redirect';
   private pages = 0;
   private bytes = 0;
   private referrer: URL | undefined;
@@ -37,7 +40,7 @@ export class Browser {
   }
 
   async open(address: URL, submission?: Submission): Promise<Page> {
-    if (++this.pages > LIMITS.pages) throw notUnderstood('too many pages');
+    if (++this.pages > LIMITS.pages) throw strange('too many pages');
     const via: URL[] = [];
     let [url, form] = [address, submission];
     while (via.length <= LIMITS.redirects) {
@@ -47,11 +50,11 @@ export class Browser {
       if (location && response.status >= 300 && response.status < 400) {
         await response.body?.cancel();
         next = URL.parse(location, url.href);
-        if (!next) throw notUnderstood('a redirect leads nowhere');
+        if (!next) throw strange('a redirect leads nowhere');
         if (response.status < 307) form = undefined;
         // A form may be handed on to a new address once; more would be a retry.
         else if (form && (via.length > 0 || next.href === url.href))
-          throw notUnderstood('the login is asked for again');
+          throw strange('the login is asked for again');
       } else {
         const type = response.headers.get('content-type') ?? '';
         const bytes = await this.download(response);
@@ -64,7 +67,11 @@ export class Browser {
       via.push(url);
       url = next;
     }
-    throw notUnderstood('too many redirects');
+    throw strange('too many redirects');
+  }
+
+  protected mayRefreshTo(_url: URL): boolean {
+    return true;
   }
 
   /** A page that only says "redirecting…". One with more to say is the answer. */
@@ -73,12 +80,11 @@ export class Browser {
     if (!target || target.href === page.url.href || page.status >= 400)
       return null;
     const hasContent = page.select('input[type=password i], th').length > 0;
-    return hasContent || isSignOutAddress(target) ? null : target;
+    return hasContent || !this.mayRefreshTo(target) ? null : target;
   }
 
   private async request(url: URL, form?: Submission): Promise<Response> {
-    if (!this.mayVisit(url))
-      throw notUnderstood('led to an origin that is not in PORTAL_ORIGINS');
+    if (!this.mayVisit(url)) throw strange(this.offLimits);
     const headers = new Headers({
       'user-agent': 'Mozilla/5.0 (compatible; Trayecto)',
       accept: 'text/html,application/pdf;q=0.9,*/*;q=0.5',
@@ -104,7 +110,7 @@ export class Browser {
       await this.jar.setCookie(header, url.href, { ignoreError: true });
     if (response.status >= 500 || response.status === 408) {
       await response.body?.cancel();
-      throw new SyncFailure('PORTAL_DOWN', `status ${response.status}`);
+      throw new VisitFailure('down', `status ${response.status}`);
     }
     return response;
   }
@@ -121,7 +127,7 @@ export class Browser {
     } catch {
       this.lostConnection();
     }
-    if (size > room) throw notUnderstood('too many bytes');
+    if (size > room) throw strange('too many bytes');
     this.bytes += size;
     return Buffer.concat(chunks);
   }
@@ -129,7 +135,7 @@ export class Browser {
   // The cause is dropped on purpose: it can quote the request.
   private lostConnection(): never {
     throw this.signal.aborted
-      ? tookTooLong()
-      : new SyncFailure('PORTAL_DOWN', 'the connection failed');
+      ? new VisitFailure('slow', 'it took too long')
+      : new VisitFailure('down', 'the connection failed');
   }
 }

@@ -7,8 +7,8 @@ import {
   type Element,
 } from 'domhandler';
 import { Parser } from 'htmlparser2';
-import { Unreadable } from '../reading/grid';
-import { tidy } from '../reading/words';
+import { tidy } from '../textFiles';
+import { VisitFailure } from './failure';
 
 /** The parser's cost for each tag grows with the depth. */
 const MAX_DEPTH = 10_000;
@@ -19,7 +19,7 @@ const INLINE =
 class BoundedHandler extends DomHandler {
   override onopentag(name: string, attribs: Record<string, string>): void {
     if (this.tagStack.length > MAX_DEPTH)
-      throw new Unreadable('La página web está mal formada.');
+      throw new VisitFailure('strange', 'a page is nested too deep');
     super.onopentag(name, attribs);
   }
 }

@@ -1,14 +1,14 @@
 import { selectAll } from 'css-select';
 import type { AnyNode, Document, Element } from 'domhandler';
 import { decodeBuffer, getEncoding } from 'encoding-sniffer';
-import { sniffing } from '../../platform/textFiles';
-import { parseHtml, visibleLines } from '../formats/dom';
-import { isPdf } from '../formats/isPdf';
+import { sniffing } from '../textFiles';
+import { parseHtml, visibleLines } from './dom';
+import { isPdf } from './isPdf';
 
 export const select = (query: string, root: AnyNode): Element[] =>
   selectAll<AnyNode, Element>(query, root);
 
-/** What the portal answered, once every redirect has been followed. */
+/** What a site answered, once every redirect has been followed. */
 export class Page {
   readonly isPdf: boolean;
   readonly encoding: string;
