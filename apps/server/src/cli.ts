@@ -1,5 +1,4 @@
 #!/usr/bin/env node
-import { existsSync } from 'node:fs';
 import { program } from 'commander';
 import { checkPageCommand } from './cli/checkPage';
 import { deleteAccountCommand } from './cli/deleteAccount';
@@ -10,10 +9,11 @@ import { resetPasswordCommand } from './cli/resetPassword';
 import { serveCommand } from './cli/serve';
 import { runImportersCommand } from './cli/runImporters';
 import { startCommand } from './cli/start';
+import { loadEnvFile } from './platform/envFile';
 import { OperatorError } from './platform/errors';
 import { maskError } from './platform/log';
 
-if (existsSync('.env')) process.loadEnvFile();
+loadEnvFile('.env', process.env);
 
 program
   .name('trayecto')

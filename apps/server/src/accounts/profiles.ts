@@ -5,12 +5,12 @@ import type {
 } from '@trayecto/domain/accounts/profile';
 import { DISCLAIMER } from '@trayecto/domain/legal/disclaimer';
 import { and, eq, ne, sql } from 'drizzle-orm';
-import { findMunicipality } from '../places/municipalities';
+import { chosenMunicipality, findMunicipality } from '../places/municipalities';
 import type { Context } from '../platform/context';
 import { isDuplicate } from '../platform/database/failures';
 import { prepared } from '../platform/database/prepared';
 import type { Db } from '../platform/database/types';
-import { found, invalid } from '../platform/errors';
+import { found } from '../platform/errors';
 import { updateAccount, type AccountRow } from './accounts';
 import { accounts, profiles } from './tables';
 
@@ -67,14 +67,13 @@ export async function findProfile(
 export async function saveProfile(
   { db, clock }: Context,
   uid: string,
-  { notify, schoolName = null, municipality = null, ...fields }: ProfileInput
+  { notify, schoolName = null, municipality, ...fields }: ProfileInput
 ): Promise<void> {
-  if (municipality && !findMunicipality(municipality))
-    throw invalid('municipality', 'Elige un municipio de la lista');
   const values = {
     ...fields,
     schoolName,
-    municipality,
+    municipality:
+      chosenMunicipality('municipality', municipality)?.code ?? null,
     notifyCalls: notify?.calls,
     notifyRides: notify?.rides,
     notifySwaps: notify?.swaps,

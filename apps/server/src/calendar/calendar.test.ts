@@ -20,13 +20,13 @@ const daysOf = async (town, year = 2027) =>
     holiday => holiday.municipality === town
   );
 
-function bundle(localRows) {
+function bundle(localRows, header = '\ufeffdate,municipality_code') {
   const folder = mkdtempSync(join(tmpdir(), 'holidays-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
   writeFileSync(join(folder, 'holidays.csv'), 'date,name,scope,region\n');
   writeFileSync(
     join(folder, 'local-holidays-2027.csv'),
-    ['\ufeffdate,municipality_code', ...localRows, ''].join('\r\n')
+    [header, ...localRows, ''].join('\r\n')
   );
   return readBundled(folder);
 }
@@ -198,5 +198,17 @@ it('lets no other teacher write', async () => {
 });
 
 it('names the bad row of a bundled file', () => {
-  expect(() => bundle(['2027-04-20,4001'])).toThrow(/2027\.csv.*4001/);
+  expect(() => bundle(['2027-04-20,4999'])).toThrow(/2027\.csv: Row 2: "4999"/);
+  expect(() => bundle(['4/20/2027,04001'])).toThrow(/Row 2: "4\/20\/2027"/);
+  expect(() => bundle([], '')).toThrow(/2027\.csv.*Missing columns: date/);
+});
+
+it('reads a bundled file that a spreadsheet has saved again', () => {
+  const saved = bundle(
+    [';', '4001;20/04/2027'],
+    'Fiestas\nMunicipality code;Date'
+  );
+  expect([...saved.values()]).toMatchObject([
+    { municipality: '04001', date: '2027-04-20' },
+  ]);
 });

@@ -1,7 +1,7 @@
 import type { Report, ReportInput } from '@trayecto/domain/moderation/report';
 import { and, eq } from 'drizzle-orm';
 import { holdAccounts } from '../accounts/locks';
-import { notifyAudience } from '../notifications/notify';
+import { notifyAudience } from '../notifications/audience';
 import { inTransaction, type Context } from '../platform/context';
 import { found, invalid, notFound } from '../platform/errors';
 import { enforceLimit } from '../platform/limits';

@@ -1,8 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '../platform/clock';
 import { testServer, type TestTeacher } from '../testing/harness';
+import { notifyAudience, type Audience } from './audience';
 import { pruneNotifications } from './inbox';
-import { notify, notifyAudience, type Audience, type Notice } from './notify';
+import { notify, type Notice } from './notify';
 
 const { ctx, clock, teacher } = await testServer();
 

@@ -23,13 +23,6 @@ export interface Notice {
   dedupeKey?: string;
 }
 
-/** A null province is every teacher who has a profile. */
-export type Audience = 'editors' | { province: string | null; share?: Share };
-
-/** A share is the teachers whose uid starts with one digit. */
-export const SHARES = [...'0123456789abcdef'];
-type Share = (typeof SHARES)[number];
-
 /** The profile's switch that silences each kind. */
 const SWITCHES: Record<NotificationKind, Column | null> = {
   call: profiles.notifyCalls,
@@ -56,7 +49,7 @@ export async function lockInboxes(tx: Db, uids: string[]): Promise<void> {
 }
 
 /** One statement for any number of teachers. The array locks all accounts before any inbox. */
-async function store(
+export async function notifyWhere(
   { clock }: Context,
   tx: Db,
   recipients: SQL,
@@ -106,24 +99,7 @@ export async function notify(
 ): Promise<number> {
   if (uids.length === 0) return 0;
   const listed = sql`${accounts.uid} = any(${sql.param(uids)}::uuid[])`;
-  return store(ctx, tx, listed, notice);
-}
-
-export function notifyAudience(
-  ctx: Context,
-  tx: Db,
-  audience: Audience,
-  notice: Notice
-): Promise<number> {
-  if (audience === 'editors')
-    return store(ctx, tx, sql`${accounts.isEditor}`, notice);
-  const teachers = audience.province
-    ? eq(profiles.province, audience.province)
-    : isNotNull(profiles.uid);
-  const { share = '' } = audience;
-  const [from, to] = [share.padEnd(32, '0'), share.padEnd(32, 'f')];
-  const isInShare = between(profiles.uid, from, to);
-  return store(ctx, tx, sql`${teachers} and ${isInShare}`, notice);
+  return notifyWhere(ctx, tx, listed, notice);
 }
 
 /** Takes back a notification that no longer holds, which frees its `dedupeKey`. */

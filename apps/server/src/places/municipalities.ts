@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { provinceOfMunicipality } from '@trayecto/domain/catalogue/provinces';
 import type { Place } from '@trayecto/domain/catalogue/schemas';
+import { invalid } from '../platform/errors';
 import { dataFile } from '../platform/paths';
 
 export type MunicipalityRow = [
@@ -34,4 +35,14 @@ export function findMunicipality(
   code: string | null | undefined
 ): Place | undefined {
   return code ? byCode.get(code) : undefined;
+}
+
+/** The municipality that an input's field names, if it names one. */
+export function chosenMunicipality(
+  field: string,
+  code: string | null | undefined
+): Place | undefined {
+  const town = findMunicipality(code);
+  if (code && !town) throw invalid(field, 'Elige un municipio de la lista');
+  return town;
 }

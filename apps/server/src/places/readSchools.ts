@@ -1,10 +1,23 @@
 import { distanceKm, type Point } from '@trayecto/domain/common/geo';
 import { isStorable } from '@trayecto/domain/common/schemas';
 import { fold } from '@trayecto/domain/common/text';
+import { csvRows, type CsvRow } from '../platform/csvTable';
 import { OperatorError } from '../platform/errors';
-import { directoryRows, type DirectoryRow } from './directoryTable';
 import { findMunicipality } from './municipalities';
 import type { School } from './tables';
+
+/** The columns that are read, by their published headings. */
+const HEADINGS = {
+  code: 'codigo',
+  kind: 'D_DENOMINA',
+  name: 'D_ESPECIFICA',
+  ownership: 'D_TIPO',
+  locality: 'D_LOCALIDAD',
+  municipality: 'cod_municipio',
+  lat: 'N_LATITUD',
+  lng: 'N_LONGITUD',
+};
+type DirectoryRow = CsvRow<keyof typeof HEADINGS>;
 
 /** Twice as far as any real school is from its town's centre. */
 const MAX_KM_FROM_TOWN = 60;
@@ -48,7 +61,7 @@ export function readSchools(bytes: Buffer): {
   schools: School[];
   notPublic: number;
 } {
-  const rows = directoryRows(bytes);
+  const rows = csvRows(bytes, 'the school directory', HEADINGS);
   const publicRows = rows.filter(row => fold(row.ownership) === 'publico');
   if (publicRows.length === 0)
     throw new OperatorError(

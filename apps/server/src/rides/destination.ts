@@ -1,9 +1,8 @@
 import type { Place } from '@trayecto/domain/catalogue/schemas';
 import type { RouteInput } from '@trayecto/domain/rides/route';
 import { placeDirectory } from '../places/directory';
-import { findMunicipality } from '../places/municipalities';
+import { chosenMunicipality } from '../places/municipalities';
 import type { Context } from '../platform/context';
-import { invalid } from '../platform/errors';
 import type { RouteRow } from './tables';
 
 /** Many schools share a name, and a guess would send a route to the wrong town. */
@@ -15,9 +14,7 @@ export async function locateSchool(
   ctx: Context,
   { schoolName, municipality }: RouteInput
 ): Promise<Pick<RouteRow, 'municipality' | 'schoolPoint'>> {
-  const town = findMunicipality(municipality);
-  if (municipality && !town)
-    throw invalid('municipality', 'Elige un municipio de la lista');
+  const town = chosenMunicipality('municipality', municipality);
   const namesakes = (await placeDirectory(ctx))
     .named(schoolName)
     .filter(each => !town || each.municipality === town.code);

@@ -1,6 +1,6 @@
 import { shorten } from '@trayecto/domain/common/text';
 import { and, eq } from 'drizzle-orm';
-import { notifyAudience, SHARES } from '../../notifications/notify';
+import { notifyAudience, SHARES } from '../../notifications/audience';
 import type { Job } from '../../platform/jobs';
 import { calls } from '../tables';
 

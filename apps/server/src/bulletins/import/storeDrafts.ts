@@ -1,4 +1,4 @@
-import { notifyAudience } from '../../notifications/notify';
+import { notifyAudience } from '../../notifications/audience';
 import type { Context } from '../../platform/context';
 import { digest } from '../../platform/digest';
 import { addCall } from '../calls/write';

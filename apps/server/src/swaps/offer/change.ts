@@ -1,7 +1,3 @@
-import {
-  SERVICE_YEARS_FIXED_DAYS,
-  wholeServiceYears,
-} from '@trayecto/domain/swaps/eligibility';
 import type {
   OfferInput,
   OfferStatus,
@@ -9,17 +5,16 @@ import type {
 } from '@trayecto/domain/swaps/offer';
 import { and, eq, isNull } from 'drizzle-orm';
 import { accounts } from '../../accounts/tables';
-import { daysServedToDate } from '../../career/records/list';
-import { findMunicipality } from '../../places/municipalities';
-import { DAY_MS } from '../../platform/clock';
+import { chosenMunicipality } from '../../places/municipalities';
 import { inTransaction, type Context } from '../../platform/context';
-import { conflict, found, invalid, notFound } from '../../platform/errors';
+import { conflict, found, notFound } from '../../platform/errors';
 import { enforceLimit } from '../../platform/limits';
 import { announceMatches } from '../alerts';
 import { OFFER_CHANGES } from '../limits';
 import { swapOffers, type OfferRow } from '../tables';
 import { statusOf } from './ageing';
 import { toOwnOffer } from './present';
+import { serviceYearsFor } from './serviceYears';
 import { findOfferOf } from './store';
 import { rewriteWishes } from './wishes';
 
@@ -77,33 +72,13 @@ function changeOffer(
   });
 }
 
-/** Once read, the years stay fixed for their time, through opting out and closing. */
-async function serviceYearsFor(
-  ctx: Context,
-  uid: string,
-  old: OfferRow | undefined
-): Promise<Partial<Fields>> {
-  const fixedUntil = old?.serviceYearsFixedUntil;
-  if (fixedUntil && fixedUntil > ctx.clock.now()) return {};
-  const days = await daysServedToDate(ctx, uid);
-  if (days === null)
-    return { serviceYears: null, serviceYearsFixedUntil: null };
-  return {
-    serviceYears: wholeServiceYears(days),
-    serviceYearsFixedUntil: ctx.clock.fromNow(
-      SERVICE_YEARS_FIXED_DAYS * DAY_MS
-    ),
-  };
-}
-
 export function saveOffer(
   outer: Context,
   uid: string,
   input: OfferInput
 ): Promise<OwnOffer> {
   for (const field of ['municipality', 'wantedMunicipality'] as const)
-    if (input[field] && !findMunicipality(input[field]))
-      throw invalid(field, 'Elige un municipio de la lista');
+    chosenMunicipality(field, input[field]);
   const note = input.note ?? null;
   return changeOffer(outer, uid, async (ctx, old) => {
     if (
