@@ -7,16 +7,23 @@ import { lockName } from '../platform/database/locks';
 import type { Db } from '../platform/database/types';
 import { accounts } from './tables';
 
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Drizzle derives row types from the builder's inferred type.
+export const selectToHold = (tx: Db, uids: SQL) =>
+  tx
+    .select({ uid: accounts.uid })
+    .from(accounts)
+    .where(sql`${accounts.uid} = any(array(${uids}))`)
+    .orderBy(accounts.uid)
+    .for('key share');
+
 /** Keeps these teachers, or a query's, from being removed. Gives those who still exist. */
 export async function holdAccounts(
   tx: Db,
   uids: string[] | SQL
 ): Promise<Set<string>> {
-  const list = Array.isArray(uids)
-    ? sql`${sql.param(uids)}::uuid[]`
-    : sql`array(${uids})`;
-  const { rows } = await tx.execute<{ uid: string }>(
-    sql`select uid from ${accounts} where uid = any(${list}) order by uid for key share`
+  const rows = await selectToHold(
+    tx,
+    Array.isArray(uids) ? sql`select unnest(${sql.param(uids)}::uuid[])` : uids
   );
   return new Set(rows.map(row => row.uid));
 }

@@ -1,90 +1,77 @@
 import type { Message, MessageInput } from '@trayecto/domain/messages/message';
 import { and, eq, sql } from 'drizzle-orm';
-import { holdAccounts } from '../accounts/locks';
+import { selectToHold } from '../accounts/locks';
 import { blockedBetween } from '../moderation/blocks';
 import { inTransaction, type Context } from '../platform/context';
+import { prepared } from '../platform/database/prepared';
 import { found } from '../platform/errors';
 import { enforceLimit } from '../platform/limits';
 import { raiseAlert } from './alerts';
+import { append } from './append';
 import { blocked, memberGone } from './errors';
 import { MESSAGES } from './limits';
 import { conversations, members, messages } from './tables';
-import { toMessage } from './thread';
+import { isTheirSide, toMessage } from './thread';
 
 export interface Sent {
   message: Message;
   isNew: boolean;
 }
 
-/** Stores the next message, and says how many the other member now has unread. */
-async function append(
-  { db, clock }: Context,
-  values: Omit<typeof messages.$inferInsert, 'sentAt'>
-): Promise<{ message: Message; unreadCount: number }> {
-  const { conversationId, number, senderUid } = values;
-  const sentAt = clock.now();
-  const stored = await db
-    .insert(messages)
-    .values({ ...values, sentAt })
-    .returning();
-  await db
-    .update(conversations)
-    .set({ lastNumber: number })
-    .where(eq(conversations.id, conversationId));
-  const sides = await db
-    .update(members)
-    .set({
-      isInUse: true,
-      lastMessageAt: sentAt,
-      unreadCount: sql`${members.unreadCount} + (${members.uid} <> ${senderUid})::int`,
+const given = sql.placeholder;
+
+const holdMembers = prepared(db =>
+  selectToHold(
+    db,
+    sql`select uid from ${members} where conversation_id = ${given('id')}`
+  ).prepare('hold_members')
+);
+
+const lockConversation = prepared(db => {
+  const { id, contextType, lastNumber } = conversations;
+  return db
+    .select({ id, contextType, lastNumber })
+    .from(conversations)
+    .innerJoin(members, isTheirSide)
+    .where(eq(id, given('id')))
+    .for('no key update', { of: conversations })
+    .prepare('lock_conversation');
+});
+
+const readSide = prepared(db =>
+  db
+    .select({
+      otherUid: members.otherUid,
+      isBlocked: blockedBetween(members.uid, members.otherUid),
+      earlier: messages,
     })
-    .where(eq(members.conversationId, conversationId))
-    .returning({ uid: members.uid, unreadCount: members.unreadCount });
-  const { unreadCount } = found(sides.filter(side => side.uid !== senderUid));
-  return { message: toMessage(found(stored)), unreadCount };
-}
+    .from(members)
+    .leftJoin(
+      messages,
+      and(
+        eq(messages.senderUid, given('uid')),
+        eq(messages.clientId, given('clientId')),
+        eq(messages.conversationId, given('id'))
+      )
+    )
+    .where(isTheirSide)
+    .prepare('sending_side')
+);
 
 export function sendMessage(
   outer: Context,
   uid: string,
-  conversationId: string,
+  id: string,
   { clientId, text }: MessageInput
 ): Promise<Sent> {
-  const isTheirSide = and(
-    eq(members.conversationId, conversationId),
-    eq(members.uid, uid)
-  );
   return inTransaction(outer, async ctx => {
-    await holdAccounts(
-      ctx.db,
-      sql`select uid from ${members} where conversation_id = ${conversationId}`
-    );
-    const { conversation } = found(
-      await ctx.db
-        .select({ conversation: conversations })
-        .from(conversations)
-        .innerJoin(members, isTheirSide)
-        .where(eq(conversations.id, conversationId))
-        .for('no key update', { of: conversations })
+    await holdMembers(ctx.db).execute({ id });
+    const conversation = found(
+      await lockConversation(ctx.db).execute({ id, uid })
     );
     // A statement of its own, so that it sees what the lock's last holder did.
     const { otherUid, isBlocked, earlier } = found(
-      await ctx.db
-        .select({
-          otherUid: members.otherUid,
-          isBlocked: blockedBetween(members.uid, members.otherUid),
-          earlier: messages,
-        })
-        .from(members)
-        .leftJoin(
-          messages,
-          and(
-            eq(messages.senderUid, uid),
-            eq(messages.clientId, clientId),
-            eq(messages.conversationId, conversationId)
-          )
-        )
-        .where(isTheirSide)
+      await readSide(ctx.db).execute({ id, uid, clientId })
     );
     if (earlier) return { message: toMessage(earlier), isNew: false };
     if (!otherUid) throw memberGone();
@@ -92,10 +79,10 @@ export function sendMessage(
     await enforceLimit(ctx, MESSAGES, uid);
 
     const { message, unreadCount } = await append(ctx, {
-      conversationId,
+      conversationId: conversation.id,
       number: conversation.lastNumber + 1,
       senderUid: uid,
-      clientId,
+      clientId: clientId.toLowerCase(),
       text,
     });
     if (unreadCount === 1) await raiseAlert(ctx, otherUid, conversation);

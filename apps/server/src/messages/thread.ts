@@ -15,7 +15,7 @@ const cursor = cursorOf(z.int32().min(1));
 const id = sql.placeholder('id');
 const from = sql`${sql.placeholder('from')}::bigint`;
 const rows = sql`${sql.placeholder('rows')}::bigint`;
-const isTheirSide = and(
+export const isTheirSide = and(
   eq(members.conversationId, id),
   eq(members.uid, sql.placeholder('uid'))
 );

@@ -1,5 +1,5 @@
 import DataLoader from 'dataloader';
-import { oncePerHandle } from './prepared';
+import { oncePerSession } from './prepared';
 import type { Db } from './types';
 
 const MAX_ASKS = 100;
@@ -12,7 +12,7 @@ const MAX_ASKS = 100;
 export function batched<Ask, Answer>(
   answerAll: (db: Db, asks: readonly Ask[]) => Promise<Answer[]>
 ): (db: Db, ask: Ask) => Promise<Answer> {
-  const loaderOf = oncePerHandle(
+  const loaderOf = oncePerSession(
     db =>
       new DataLoader<Ask, Answer>(asks => answerAll(db, asks), {
         cache: false,

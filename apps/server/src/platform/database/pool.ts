@@ -5,6 +5,7 @@ import { isDeadlock } from './failures';
 import type { Db } from './types';
 
 const CONNECT_TIMEOUT_MS = 5000;
+const CONFIG = { casing: 'snake_case' } as const;
 const TRANSACTION_ATTEMPTS = 3;
 /** Starting a worker or the compiler takes longer than the queries here. */
 const SHORT_QUERIES = 'set max_parallel_workers_per_gather = 0; set jit = off';
@@ -61,12 +62,14 @@ export function openPool(
 }
 
 export function queryThrough(pool: pg.Pool, log: Log): Db {
-  const db: Db = drizzle(pool, { casing: 'snake_case' });
+  const db: Db = drizzle(pool, CONFIG);
+  const connections = new WeakMap<pg.PoolClient, Db>();
 
   // Drizzle's own never returns the connection to the pool when BEGIN fails.
   db.transaction = async (work, config) => {
     const client = await pool.connect();
-    const connection: Db = drizzle(client, { casing: 'snake_case' });
+    const connection = connections.get(client) ?? drizzle(client, CONFIG);
+    connections.set(client, connection);
     try {
       for (let attempt = 1; ; attempt++) {
         try {

@@ -2,22 +2,24 @@ import { sql, type SQL } from 'drizzle-orm';
 import { mapRowsDirectly } from './rowMapper';
 import type { Db } from './types';
 
-export function oncePerHandle<Made>(make: (db: Db) => Made): (db: Db) => Made {
-  const made = new WeakMap<Db, Made>();
+/** A transaction shares its connection's, so what is made there outlives it. */
+export function oncePerSession<Made>(make: (db: Db) => Made): (db: Db) => Made {
+  const made = new WeakMap<object, Made>();
   return db => {
-    if (!made.has(db)) made.set(db, make(db));
-    return made.get(db)!;
+    const { session } = db._;
+    if (!made.has(session)) made.set(session, make(db));
+    return made.get(session)!;
   };
 }
 
 /**
- * Builds a hot query once per database handle, so that neither Drizzle nor
+ * Builds a hot query once per pool or connection, so that neither Drizzle nor
  * PostgreSQL works it out again. Its `prepare` name must be unique.
  */
 export function prepared<Query extends object>(
   build: (db: Db) => Query
 ): (db: Db) => Query {
-  return oncePerHandle(db => {
+  return oncePerSession(db => {
     const query = build(db);
     mapRowsDirectly(query);
     return query;
