@@ -34,16 +34,22 @@ type Fields = BookingRow & {
   stops: StoredStop[] | null;
 };
 
-function toBooking({ stops, driverUid, ...row }: Fields, now: Date): Booking {
-  const stop = stops?.find(each => each.id === row.stopId);
+function toBooking(row: Fields, now: Date): Booking {
+  const stop = row.stops?.find(each => each.id === row.stopId);
   const wait = row.direction === 'to_school' ? (stop?.offsetMin ?? 0) : 0;
   return {
-    ...row,
+    id: row.id,
+    routeId: row.routeId,
+    passengerUid: row.passengerUid,
+    stopId: row.stopId,
+    date: row.date,
+    direction: row.direction,
+    schoolName: row.schoolName,
     state: stateAt(row, now),
     createdAt: row.createdAt.toISOString(),
     departsAt: row.departsAt.toISOString(),
     passengerName: firstName(row.passengerName),
-    driverName: driverUid && firstName(row.driverName),
+    driverName: row.driverUid && firstName(row.driverName),
     stopLabel: stop?.label ?? null,
     pickupTime: timeAtStop(madridTime(row.departsAt), wait),
   };
