@@ -22,11 +22,13 @@ export const INBOX_KEY = ['inbox'];
 export const conversationKey = (id: string): string[] => ['conversation', id];
 
 export function useConversations(): PagedQuery<Conversation> {
+  const isFocused = useIsFocused();
   return usePagedQuery({
     key: [...INBOX_KEY, 'list'],
     url: '/conversations',
     params: { hideUnused: true },
-    enabled: useIsFocused(),
+    // Out of sight it loads once, to have something to open with.
+    enabled: query => isFocused || !query.isFetched(),
     refetchInterval: POLL_MS,
     staleTime: 0,
   });

@@ -16,7 +16,7 @@ interface PagedOptions {
   url: string;
   params?: object;
   keptOffline?: boolean;
-  enabled?: boolean;
+  enabled?: boolean | ((query: { isFetched(): boolean }) => boolean);
   refetchInterval?: number;
   staleTime?: number;
 }

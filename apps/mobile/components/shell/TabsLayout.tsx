@@ -7,7 +7,12 @@ import { shortCount } from '@/components/messages/UnreadCount';
 import { Icon } from '@/components/ui/Icon';
 import { useUnreadCount } from '@/hooks/useConversations';
 import { usePalette } from '@/hooks/usePalette';
+import { useSteps } from '@/hooks/useSteps';
 import { font } from '@/theme/tokens';
+import { screenLayout } from './stackProps';
+
+/** The other tabs are drawn one by one behind the first, so that they open at once. */
+const PRELOAD_PAUSE_MS = 600;
 
 const TABS = [
   { name: 'index', icon: 'home', idleIcon: 'home-outline' },
@@ -29,6 +34,7 @@ export default function TabsLayout(): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
+  const preloaded = useSteps(TABS.length, PRELOAD_PAUSE_MS);
   const count = useUnreadCount();
   const unreadBadge = count > 0 && {
     tabBarBadge: shortCount(count),
@@ -38,6 +44,7 @@ export default function TabsLayout(): ReactElement {
   };
   return (
     <Tabs
+      screenLayout={screenLayout}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: palette.muted,
@@ -57,11 +64,12 @@ export default function TabsLayout(): ReactElement {
         tabBarStyle: { height: 58 + bottom },
       }}
     >
-      {TABS.map(({ name, icon, idleIcon }) => (
+      {TABS.map(({ name, icon, idleIcon }, at) => (
         <Tabs.Screen
           key={name}
           name={name}
           options={{
+            lazy: at >= preloaded,
             title: t(`shell.tabs.${name}`),
             ...(name === 'messages' && unreadBadge),
             tabBarIcon: ({ focused }) => (

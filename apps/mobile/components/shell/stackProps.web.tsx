@@ -12,11 +12,14 @@ function HiddenWhenCovered({ children }: PropsWithChildren): ReactElement {
   );
 }
 
+/** Keeps the keyboard out of a screen or a tab that is behind another. */
+export const screenLayout = ({ children }: PropsWithChildren): ReactElement => (
+  <HiddenWhenCovered>{children}</HiddenWhenCovered>
+);
+
 // Unless the next screen is transparent, a covered one gets `display: none`.
 // Its list then measures every row as empty, draws hundreds and loses its place.
 export const STACK_PROPS: StackProps = {
   screenOptions: { headerShown: false, presentation: 'transparentModal' },
-  screenLayout: ({ children }) => (
-    <HiddenWhenCovered>{children}</HiddenWhenCovered>
-  ),
+  screenLayout,
 };

@@ -1,15 +1,20 @@
 import { useQueryClient } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CARD_ORDER, CARDS } from '@/components/dashboard/cards';
 import { HeroCard } from '@/components/dashboard/HeroCard';
 import { Screen } from '@/components/ui/Screen';
 import { useProfile } from '@/hooks/useAccount';
 
+/** With the hero, enough to fill a phone's screen. The rest follow in slices. */
+const FIRST_CARDS = 3;
+
 export default function DashboardScreen(): ReactElement {
   const { t } = useTranslation();
   const client = useQueryClient();
   const { status } = useProfile();
+  const cards = CARD_ORDER[status];
+  const drawn = useDeferredValue(cards.length, FIRST_CARDS);
   return (
     <Screen
       kind="tab"
@@ -17,7 +22,7 @@ export default function DashboardScreen(): ReactElement {
       onRefresh={() => client.refetchQueries({ type: 'active' })}
     >
       <HeroCard />
-      {CARD_ORDER[status].map(name => {
+      {cards.slice(0, drawn).map(name => {
         const DashboardCard = CARDS[name];
         return <DashboardCard key={name} />;
       })}

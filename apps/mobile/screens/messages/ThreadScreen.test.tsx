@@ -19,6 +19,7 @@ jest.mock('expo-router', () => ({
   useLocalSearchParams: () => ({ id: 'c1' }),
   useIsFocused: jest.fn(),
   useFocusEffect: () => undefined,
+  useNavigation: () => ({ isFocused: () => true }),
 }));
 
 const POLL = 'GET /conversations/c1/messages';
