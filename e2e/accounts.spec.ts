@@ -76,7 +76,10 @@ test('a revoked session leads to Welcome', async ({ page, teacher }) => {
   const ana = await teacher();
   await openAs(page, ana, '/settings');
   await expect(text(page, ana.email)).toBeVisible();
-  await ana.post('/auth/logout');
+  await page.route('**/profile', async route => {
+    await ana.post('/auth/logout');
+    await route.continue();
+  });
   await page.getByRole('switch', { name: 'Viajes' }).click();
   await expect(button(page, 'Entrar')).toBeVisible();
 });
