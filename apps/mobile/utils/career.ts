@@ -29,7 +29,7 @@ function assess(records: ServiceRecord[], today: Day): Career {
   for (const { record } of uncovered.appointments)
     flags.set(record.id, 'uncovered');
   for (const record of uncovered.withoutEnd) flags.set(record.id, 'uncovered');
-  const summary = summarizeCareer(records, today);
+  const summary = summarizeCareer(records, today, uncovered, doubtful);
   return { ...summary, today, records, uncovered, doubtful, flags };
 }
 

@@ -8,11 +8,10 @@ import { isCounted } from './serviceDays';
 /** The record that covers today: the latest to start, and a post before a period. */
 export function currentPost(
   records: readonly ServiceRecord[],
-  today: Day
+  today: Day,
+  inDoubt = doubtfulPeriods(records, today)
 ): ServiceRecord | null {
-  const doubtful = new Set(
-    doubtfulPeriods(records, today).map(({ record }) => record)
-  );
+  const doubtful = new Set(inDoubt.map(({ record }) => record));
   const periods = records
     .filter(one => isCounted(one) && !one.missingSince && !doubtful.has(one))
     .map(record => ({ record, endDate: record.endDate }));

@@ -9,13 +9,17 @@ import { spansUntil, sumDays } from './spans';
 import type { CareerSummary } from './summarySchema';
 import { uncoveredAppointments } from './uncovered';
 
-/** Everything but `totalDays` stops at today. */
+/**
+ * Everything but `totalDays` stops at today. The last two are slow on a long
+ * history, so a caller that has them already hands them in.
+ */
 export function summarizeCareer(
   records: readonly ServiceRecord[],
-  today: Day
+  today: Day,
+  uncovered = uncoveredAppointments(records, today),
+  doubtful = doubtfulPeriods(records, today)
 ): CareerSummary {
   const served = spansUntil(serviceSpans(records, today), today);
-  const uncovered = uncoveredAppointments(records, today);
   return {
     totalDays: totalServiceDays(records, today),
     daysToDate: sumDays(served),
@@ -24,7 +28,7 @@ export function summarizeCareer(
     schoolYears: daysPerSchoolYear(served),
     recordCount: records.length,
     uncoveredCount: uncovered.appointments.length + uncovered.withoutEnd.length,
-    doubtfulCount: doubtfulPeriods(records, today).length,
-    currentPost: currentPost(records, today),
+    doubtfulCount: doubtful.length,
+    currentPost: currentPost(records, today, doubtful),
   };
 }
