@@ -1,9 +1,11 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { usePalette } from '@/hooks/usePalette';
 import type { TextTone } from './AppText';
+import type icons from './icons.generated.json';
 
-export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
+/** Only these are bundled. After using a new one, run `npm run icons`. */
+export type IconName = keyof typeof icons;
 
 interface IconProps {
   name: IconName;
