@@ -1,13 +1,5 @@
 import type { NotificationKind } from '@trayecto/domain/notifications/schemas';
-import {
-  and,
-  between,
-  eq,
-  isNotNull,
-  sql,
-  type Column,
-  type SQL,
-} from 'drizzle-orm';
+import { and, eq, sql, type Column, type SQL } from 'drizzle-orm';
 import { accounts, profiles } from '../accounts/tables';
 import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/types';

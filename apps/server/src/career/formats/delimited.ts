@@ -1,6 +1,5 @@
 import { CsvError } from 'csv-parse/sync';
-import { parseCsv } from '../../platform/textFiles';
-import { tidy } from '../../platform/textFiles';
+import { parseCsv, tidy } from '../../platform/textFiles';
 import { Unreadable, type Grid, type Row } from '../reading/grid';
 import { readLayout } from '../reading/layout';
 import { unguard } from './formula';
