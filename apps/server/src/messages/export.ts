@@ -18,7 +18,7 @@ async function threadsOf(
         || to_json(text)::text || ',"sentAt":"'
         || to_char(sent_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS') || 'Z"}',
         ','), '')
-      from (select * from ${messages}
+      from (select id, sender_uid, text, sent_at from ${messages}
         where conversation_id = side.conversation_id order by number) as thread
     ) as json
     from ${members} as side where uid = ${uid}`);
