@@ -5,7 +5,6 @@ import { remindRenewals } from './offer/reminders';
 import { findOfferOf } from './offer/store';
 import { suspendOffer } from './offer/withdraw';
 import { swapRoutes } from './routes';
-import { pruneSpells } from './spells';
 
 export const swapsArea: Area = {
   routes: swapRoutes,
@@ -14,5 +13,5 @@ export const swapsArea: Area = {
     const offer = await findOfferOf(ctx.db, uid);
     return { swapOffer: offer && toOwnOffer(ctx, offer) };
   },
-  jobs: [announceMatches, remindRenewals, pruneSpells],
+  jobs: [announceMatches, remindRenewals],
 };

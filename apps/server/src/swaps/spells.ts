@@ -3,8 +3,9 @@
  * So the times are kept, a few rows for each offer, and not the millions of pairs.
  */
 import { sql, type SQL } from 'drizzle-orm';
+import type { Context } from '../platform/context';
 import type { Db } from '../platform/database/types';
-import type { Job } from '../platform/jobs';
+import { lapseLine } from './offer/ageing';
 import { swapOffers, swapPairs, swapSpells, swapWishes } from './tables';
 
 const isOfWish = sql`spell.closed_at is null
@@ -46,10 +47,16 @@ export async function closeSpells(tx: Db, which: SQL): Promise<void> {
       and not exists (select from ${swapWishes} where ${isOfWish})`);
 }
 
-/** A match that comes back after a year is news again. */
-export const pruneSpells: Job = {
-  name: 'prune-swap-spells',
-  cron: '30 4 * * *',
-  run: ({ db }) =>
-    db.delete(swapSpells).where(sql`closed_at < now() - interval '1 year'`),
-};
+/** An offer leaves the lists the moment it lapses, which is noticed only later. */
+export async function closeLapsedSpells(
+  { db, clock }: Context,
+  offerId: string
+): Promise<void> {
+  const line = sql`${lapseLine(clock).toISOString()}::timestamptz`;
+  await db.execute(sql`
+    update ${swapSpells}
+    set closed_at = greatest(clock_timestamp() - (${line} - updated_at), opened_at)
+    from ${swapOffers} as offer
+    where offer.id = ${offerId} and offer_id = offer.id
+      and closed_at is null and updated_at <= ${line}`);
+}

@@ -11,6 +11,7 @@ import { conflict, found, notFound } from '../../platform/errors';
 import { enforceLimit } from '../../platform/limits';
 import { announceMatches } from '../alerts';
 import { OFFER_CHANGES } from '../limits';
+import { closeLapsedSpells } from '../spells';
 import { swapOffers, type OfferRow } from '../tables';
 import { statusOf } from './ageing';
 import { toOwnOffer } from './present';
@@ -56,6 +57,7 @@ function changeOffer(
       .from(swapOffers)
       .where(isTheirs)
       .for('no key update');
+    if (old) await closeLapsedSpells(ctx, old.id);
     const values = {
       ...(await decide(ctx, old)),
       renewalNotice: null,

@@ -3,6 +3,7 @@ import { holdAccounts } from '../../accounts/locks';
 import { notify } from '../../notifications/notify';
 import { inTransaction, type Context } from '../../platform/context';
 import type { Job } from '../../platform/jobs';
+import { closeLapsedSpells } from '../spells';
 import { swapOffers, type OfferRow } from '../tables';
 import { ASKS_AFTER_MS, lapseLine } from './ageing';
 import { rewriteWishes } from './wishes';
@@ -27,7 +28,10 @@ async function changeAndTell(
         .where(and(eq(id, offer.id), isDue))
         .returning({ id });
       if (!changed) return;
-      if (changes.status) await rewriteWishes(ctx.db, eq(id, offer.id));
+      if (changes.status) {
+        await closeLapsedSpells(ctx, offer.id);
+        await rewriteWishes(ctx.db, eq(id, offer.id));
+      }
       await notify(ctx, ctx.db, [offer.uid], {
         kind: 'swap_renewal',
         title,
