@@ -2,8 +2,8 @@ import { useEffect } from 'react';
 import { fetchLargeScreens } from '@/screens/largeScreens';
 import { useIsOnline } from './useIsOnline';
 
-/** Long enough for the first screen to have been drawn and filled. */
-const DELAY_MS = 1500;
+/** Long enough for the first screen and the tabs to have been drawn and filled. */
+const DELAY_MS = 4000;
 
 /** Makes every screen able to open offline, resuming if it is cut short. */
 export function useScreensOffline(): void {

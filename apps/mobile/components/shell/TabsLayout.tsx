@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -34,7 +35,10 @@ export default function TabsLayout(): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const { bottom } = useSafeAreaInsets();
-  const preloaded = useSteps(TABS.length, PRELOAD_PAUSE_MS);
+  const preloaded = useSteps(
+    useIsFocused() ? TABS.length : 0,
+    PRELOAD_PAUSE_MS
+  );
   const count = useUnreadCount();
   const unreadBadge = count > 0 && {
     tabBarBadge: shortCount(count),

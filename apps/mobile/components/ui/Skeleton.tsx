@@ -1,14 +1,11 @@
-import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type DimensionValue } from 'react-native';
-import { createShimmerPlaceholder } from 'react-native-shimmer-placeholder';
 import { usePalette } from '@/hooks/usePalette';
 import { radius } from '@/theme/tokens';
 import { Card } from './Card';
 import { Column } from './Layout';
-
-const Shimmer = createShimmerPlaceholder(LinearGradient);
+import { Shimmer } from './Shimmer';
 
 interface SkeletonProps {
   width?: DimensionValue;

@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AddWays } from '@/components/career/AddWays';
 import { CareerActions } from '@/components/career/CareerActions';
@@ -17,9 +17,6 @@ export default function CareerScreen(): ReactElement {
   const query = useCareer();
   const career = query.data;
   const title = t('shell.tabs.career');
-
-  // The tab answers the tap at once, and its list follows in slices.
-  const showsList = useDeferredValue(true, false);
 
   if (!career?.recordCount)
     return (
@@ -43,14 +40,12 @@ export default function CareerScreen(): ReactElement {
 
   return (
     <Screen kind="tab" title={title} actions={<CareerActions />} scroll={false}>
-      {showsList && (
-        <Timeline career={career} onRefresh={query.refetch}>
-          <SyncStatus />
-          <TotalCard career={career} />
-          <TotalWarnings career={career} />
-          <IndependenceNotice />
-        </Timeline>
-      )}
+      <Timeline career={career} onRefresh={query.refetch}>
+        <SyncStatus />
+        <TotalCard career={career} />
+        <TotalWarnings career={career} />
+        <IndependenceNotice />
+      </Timeline>
     </Screen>
   );
 }

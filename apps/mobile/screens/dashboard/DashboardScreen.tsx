@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useNavigation } from 'expo-router';
 import { useDeferredValue, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CARD_ORDER, CARDS } from '@/components/dashboard/cards';
@@ -14,7 +15,9 @@ export default function DashboardScreen(): ReactElement {
   const client = useQueryClient();
   const { status } = useProfile();
   const cards = CARD_ORDER[status];
-  const drawn = useDeferredValue(cards.length, FIRST_CARDS);
+  // A screen opened from a link has this one behind it, where no card is urgent.
+  const isInFront = useNavigation().isFocused();
+  const drawn = useDeferredValue(cards.length, isInFront ? FIRST_CARDS : 0);
   return (
     <Screen
       kind="tab"
