@@ -1,7 +1,8 @@
-import { File } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { storeSession } from '@/testing/launch';
 import { saveFile } from './saveFile';
-import { endSession } from './session';
+import { endSession, restoreSession } from './session';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -18,4 +19,17 @@ it('leaves no export on the phone after a sign-out', async () => {
   expect(new File(uri).exists).toBe(true);
   await endSession();
   expect(new File(uri).exists).toBe(false);
+});
+
+it.each([
+  ['the next launch', restoreSession],
+  ['a sign-out', endSession],
+])('wipes at %s a picked file that a killed app left', async (_when, act) => {
+  await storeSession();
+  const folder = new Directory(Paths.cache, 'DocumentPicker');
+  folder.create({ idempotent: true });
+  const copy = new File(folder, 'hoja.pdf');
+  copy.create();
+  await act();
+  expect(copy.exists).toBe(false);
 });

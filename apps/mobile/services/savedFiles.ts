@@ -4,7 +4,9 @@ import { Directory, Paths } from 'expo-file-system';
 export const savedFilesFolder = (): Directory =>
   new Directory(Paths.cache, 'exports');
 
+/** Deletes exports, and the picker's copies of files that were being imported when the app died. */
 export async function discardSavedFiles(): Promise<void> {
-  const folder = savedFilesFolder();
-  if (folder.exists) folder.delete();
+  const picked = new Directory(Paths.cache, 'DocumentPicker');
+  for (const folder of [savedFilesFolder(), picked])
+    if (folder.exists) folder.delete();
 }

@@ -68,7 +68,8 @@ export async function restoreSession(): Promise<void> {
     await untilInFront();
     return restoreSession();
   }
-  if (!session) await wipeDevice();
+  if (session) void discardSavedFiles().catch(() => undefined);
+  else await wipeDevice();
   useSession.setState({ isRestored: true });
 }
 
