@@ -19,6 +19,9 @@ export const account = {
   sendLink: 'Enviar enlace',
   checkMail: 'Mira tu correo',
   linkSent: 'Si {{email}} tiene una cuenta, recibirá un enlace de un solo uso.',
+  resetIntro:
+    'Elige una contraseña nueva. Se cerrará tu sesión en todos los dispositivos.',
+  newLink: 'Pedir un enlace nuevo',
 
   onboardingTitle: 'Cuéntanos de ti',
   onboardingIntro:

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { passwordResetSchema } from '@trayecto/domain/accounts/auth';
 import { NewPasswordField } from '@/components/account/NewPasswordField';
+import { AppText } from '@/components/ui/AppText';
+import { Button } from '@/components/ui/Button';
 import { FormScreen } from '@/components/ui/FormScreen';
-import { useResetPassword } from '@/hooks/useAuth';
+import { useAuthOptions, useResetPassword } from '@/hooks/useAuth';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { toast } from '@/services/feedback';
 
@@ -16,6 +18,7 @@ export default function ResetPasswordScreen(): ReactElement {
   const fragment = useLocalSearchParams<{ '#'?: string }>()['#'];
   const token = new URLSearchParams(fragment).get('token') ?? '';
   const form = useSchemaForm(schema, { newPassword: '' });
+  const canAskAgain = useAuthOptions()?.passwordReset;
   const reset = useResetPassword();
   return (
     <FormScreen
@@ -27,7 +30,15 @@ export default function ResetPasswordScreen(): ReactElement {
         router.replace('/');
       })}
     >
+      <AppText tone="muted">{t('account.resetIntro')}</AppText>
       <NewPasswordField {...form.field('newPassword')} />
+      {form.error && canAskAgain && (
+        <Button
+          kind="outlined"
+          label={t('account.newLink')}
+          onPress={() => router.push('/forgot-password')}
+        />
+      )}
     </FormScreen>
   );
 }
