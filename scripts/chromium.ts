@@ -26,6 +26,4 @@ export const LAUNCH_OPTIONS = {
   executablePath: findChromium(),
   // Nothing but loopback resolves.
   args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
-  // Date inputs follow the browser's own language, not the page's.
-  env: { ...process.env, LANGUAGE: 'es' },
 };

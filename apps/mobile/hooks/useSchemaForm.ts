@@ -22,6 +22,7 @@ export interface FormStatus {
   /** A failure that belongs to no field, or that some field is at fault. */
   error: string | undefined;
   hasFieldErrors: boolean;
+  submitCount: number;
   isSubmitting: boolean;
   hasUnsavedInput: boolean;
 }
@@ -52,8 +53,14 @@ export function useSchemaForm<
     defaultValues: defaults,
   });
   const values = useWatch({ control: form.control }) as Input;
-  const { errors, isDirty, isSubmitted, isSubmitting, isSubmitSuccessful } =
-    form.formState;
+  const {
+    errors,
+    isDirty,
+    isSubmitted,
+    isSubmitting,
+    isSubmitSuccessful,
+    submitCount,
+  } = form.formState;
 
   function showFailure(failure: unknown): void {
     const field = failure instanceof ApiError ? failure.field : undefined;
@@ -78,6 +85,7 @@ export function useSchemaForm<
     },
     error: errors.root?.message,
     hasFieldErrors: Object.keys(errors).some(name => name !== 'root'),
+    submitCount,
     isSubmitting,
     hasUnsavedInput: isDirty && !isSubmitting && !isSubmitSuccessful,
   };

@@ -8,6 +8,15 @@ export const font = {
   bold: 'Roboto_700Bold',
 } as const;
 
+/** How far the phone's text size is followed. */
+export const MAX_TEXT_SCALE = {
+  regular: 2,
+  /** Titles and figures, which must still fit a word on a line. */
+  large: 1.5,
+  /** What never scrolls away, and would leave no room for the rest. */
+  pinned: 1.3,
+} as const;
+
 /** The smallest side of anything that can be tapped. */
 export const TOUCH_TARGET = 44;
 

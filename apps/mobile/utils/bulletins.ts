@@ -8,7 +8,7 @@ import { CALL_CATEGORIES } from '@trayecto/domain/bulletins/callRules';
 import type { NewsItem } from '@trayecto/domain/bulletins/news';
 import { matchesSearch } from '@trayecto/domain/bulletins/search';
 import { provinceName } from '@trayecto/domain/catalogue/provinces';
-import { formatDay, formatInstant } from './format';
+import { formatDay, formatInstant, unbroken } from './format';
 
 export type CallFilter = Pick<CallQuery, 'category' | 'province' | 'q'>;
 
@@ -49,6 +49,6 @@ export function bylineOf(item: Call | NewsItem): string {
   return [
     t(`bulletins.category.${item.category}`),
     audienceOf(item),
-    formatDay(item.publishedOn, 'EEEE d MMM yyyy').replaceAll(' ', '\u00a0'),
+    `${formatDay(item.publishedOn, 'EEEE')} ${unbroken(formatDay(item.publishedOn))}`,
   ].join(' · ');
 }

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 import type { ServiceTime, Trienio } from '@trayecto/domain/career/estimate';
 import type { Dated, ServiceRecord } from '@trayecto/domain/career/record';
-import { formatCount, formatDay } from './format';
+import { formatCount, formatDay, unbroken } from './format';
 
 /** What a record, a sync's change and an imported row have in common. */
 export type RecordOutline = Pick<
@@ -32,7 +32,7 @@ export function formatServiceTime(time: ServiceTime): string {
 export function formatSpan({ startDate, endDate }: Dated): string {
   if (!endDate) return t('career.since', { day: formatDay(startDate) });
   if (endDate === startDate) return formatDay(startDate);
-  return `${formatDay(startDate)} – ${formatDay(endDate)}`;
+  return [startDate, endDate].map(day => unbroken(formatDay(day))).join(' – ');
 }
 
 export function formatRecordDates(record: RecordOutline): string {

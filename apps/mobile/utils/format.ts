@@ -25,6 +25,10 @@ export function formatDay(day: Day, pattern = 'd MMM yyyy'): string {
   return format(dateOfDay(day), pattern, { locale: es });
 }
 
+/** The same words, which no line break may part. */
+export const unbroken = (text: string): string =>
+  text.replaceAll(' ', '\u00a0');
+
 /** `jueves, 7 de enero` */
 export function formatWeekday(day: Day): string {
   return formatDay(day, "EEEE, d 'de' MMMM");

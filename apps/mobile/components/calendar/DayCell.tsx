@@ -18,6 +18,7 @@ const FRIDAY = 5;
 interface DayCellProps extends CalendarDay {
   isToday: boolean;
   isSelected?: boolean;
+  disabled?: boolean;
   onPress: () => void;
 }
 
@@ -27,6 +28,7 @@ export function DayCell({
   elsewhere,
   isToday,
   isSelected,
+  disabled,
   onPress,
 }: DayCellProps): ReactElement {
   const { t } = useTranslation();
@@ -46,6 +48,7 @@ export function DayCell({
       aria-label={label.filter(Boolean).join('. ')}
       accessibilityState={{ selected: isSelected }}
       onPress={onPress}
+      disabled={disabled}
       style={[
         styles.cell,
         { borderColor: isSelected ? palette.primary : outline },
@@ -54,7 +57,7 @@ export function DayCell({
     >
       <AppText
         variant={tone || isToday ? 'strong' : 'body'}
-        tone={tone ?? (weekdayOf(day) > FRIDAY ? 'muted' : 'text')}
+        tone={tone ?? (disabled || weekdayOf(day) > FRIDAY ? 'muted' : 'text')}
         maxFontSizeMultiplier={1.6}
       >
         {dayParts(day)[2]}

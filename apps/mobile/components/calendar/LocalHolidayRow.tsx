@@ -7,7 +7,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { useRemoveHoliday } from '@/hooks/useHolidays';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { confirm, toast } from '@/services/feedback';
 import { formatDay, formatWeekday } from '@/utils/format';
 
@@ -19,7 +18,6 @@ export function LocalHolidayRow({
   const { t } = useTranslation();
   const { id, date, name, province, locality } = holiday;
   const remove = useRemoveHoliday(id);
-  const isOnline = useIsOnline();
   const words = { day: formatDay(date), town: locality ?? '' };
 
   async function askToRemove(): Promise<void> {
@@ -51,7 +49,8 @@ export function LocalHolidayRow({
         icon="trash-can-outline"
         tone="danger"
         label={t('calendar.editor.remove', words)}
-        disabled={!isOnline || remove.isPending}
+        disabled={remove.isPending}
+        needsNetwork
         onPress={() => void askToRemove()}
       />
     </Row>

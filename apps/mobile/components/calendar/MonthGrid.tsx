@@ -1,53 +1,31 @@
-import { createContext, use, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-// The package's index would bring its agenda, timeline and lists along.
-import Calendar from 'react-native-calendars/src/calendar';
-import { addDays, weekdayOf, type Day } from '@trayecto/domain/common/day';
-import { Column } from '@/components/ui/Layout';
-import { WeekdayNames } from './WeekdayNames';
-
-type RenderDay = (day: Day) => ReactElement | null;
-
-const MONDAY = 1;
-const THEME = { calendarBackground: 'transparent', weekVerticalMargin: 1 };
-
-// The library memoises its days, which only a context gets past.
-const DayRenderer = createContext<RenderDay>(() => null);
-
-function GridDay({
-  date,
-}: {
-  date?: { dateString: Day };
-}): ReactElement | null {
-  return date ? use(DayRenderer)(date.dateString) : null;
-}
-
-const NoHeader = (): null => null;
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Day } from '@trayecto/domain/common/day';
+import { Column, layout } from '@/components/ui/Layout';
+import { mondaysOf, monthOf } from '@/utils/calendar';
+import { weekFrom, WeekdayNames } from './WeekdayNames';
 
 interface MonthGridProps {
   month: Day;
-  renderDay: RenderDay;
+  renderDay: (day: Day) => ReactElement;
 }
 
-/** Only the library's layout is used, since its own labels are in English. */
 export function MonthGrid({ month, renderDay }: MonthGridProps): ReactElement {
+  const mondays = mondaysOf(month);
   return (
-    <Column gap="xs">
-      <WeekdayNames first={addDays(month, MONDAY - weekdayOf(month))} />
-      <DayRenderer value={renderDay}>
-        <Calendar
-          key={month}
-          current={month}
-          firstDay={MONDAY}
-          hideExtraDays
-          customHeader={NoHeader}
-          dayComponent={GridDay}
-          theme={THEME}
-          style={styles.grid}
-        />
-      </DayRenderer>
+    <Column style={styles.grid}>
+      <WeekdayNames first={mondays[0]!} />
+      {mondays.map(monday => (
+        <View key={monday} style={layout.row}>
+          {weekFrom(monday).map(day => (
+            <View key={day} style={layout.fill}>
+              {monthOf(day) === month && renderDay(day)}
+            </View>
+          ))}
+        </View>
+      ))}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ grid: { paddingLeft: 0, paddingRight: 0 } });
+const styles = StyleSheet.create({ grid: { gap: 2 } });

@@ -12,13 +12,13 @@ import { capitalise, formatDay } from '@/utils/format';
 interface MonthSwitchProps {
   month: Day;
   /** Scrolls the month to the top, to bring what is under it into view. */
-  needsRoom: boolean;
+  needsRoom?: boolean;
   onChange: (month: Day) => void;
 }
 
 export function MonthSwitch({
   month,
-  needsRoom,
+  needsRoom = false,
   onChange,
 }: MonthSwitchProps): ReactElement {
   const { t } = useTranslation();

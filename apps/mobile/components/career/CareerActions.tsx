@@ -18,6 +18,7 @@ export function CareerActions(): ReactElement {
         label={t('career.export')}
         onPress={() => exporting.run()}
         disabled={exporting.isPending}
+        needsNetwork
       />
       <IconButton
         icon="sync"

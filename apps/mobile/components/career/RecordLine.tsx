@@ -50,7 +50,7 @@ export function RecordLine({
 
 const styles = StyleSheet.create({
   line: {
-    gap: space.lg,
+    gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },

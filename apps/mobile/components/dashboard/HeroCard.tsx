@@ -7,7 +7,7 @@ import { firstName } from '@trayecto/domain/common/text';
 import { HeroTotal } from '@/components/career/total/HeroTotal';
 import { HeroMatches } from '@/components/swaps/HeroMatches';
 import { AppText } from '@/components/ui/AppText';
-import { FigureRow } from '@/components/ui/Figures';
+import { EvenRow } from '@/components/ui/EvenRow';
 import { Column } from '@/components/ui/Layout';
 import { useProfile } from '@/hooks/useAccount';
 import { usePalette } from '@/hooks/usePalette';
@@ -33,10 +33,10 @@ export function HeroCard(): ReactElement {
           ].join(' · ')}
         </AppText>
       </Column>
-      <FigureRow>
+      <EvenRow>
         <HeroTotal />
         <HeroMatches />
-      </FigureRow>
+      </EvenRow>
     </Column>
   );
 }

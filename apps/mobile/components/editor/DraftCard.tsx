@@ -27,7 +27,7 @@ export function DraftCard({
   const kind = isCall(draft) ? 'calls' : 'news';
   return (
     <Card>
-      <Row gap="xs">
+      <Row gap="xs" style={styles.row}>
         <Touchable
           role="checkbox"
           aria-label={t('editor.select', { title: draft.title })}
@@ -55,9 +55,9 @@ export function DraftCard({
 }
 
 const styles = StyleSheet.create({
+  row: { marginLeft: -space.md },
   box: {
     width: TOUCH_TARGET,
-    marginLeft: -space.md,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',

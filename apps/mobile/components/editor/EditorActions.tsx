@@ -6,10 +6,10 @@ import type {
   BulletinKind,
 } from '@trayecto/domain/bulletins/bulletin';
 import { Button } from '@/components/ui/Button';
+import { EvenRow } from '@/components/ui/EvenRow';
 import { useSaveBulletin } from '@/hooks/useEditor';
 import { confirm, toast } from '@/services/feedback';
 import { goBack } from '@/utils/navigation';
-import { ButtonPair } from './ButtonPair';
 
 interface EditorActionsProps {
   kind: BulletinKind;
@@ -44,7 +44,7 @@ export function EditorActions({
       <Button label={t('editor.reviewDraft')} onPress={edit} needsNetwork />
     );
   return (
-    <ButtonPair>
+    <EvenRow>
       <Button
         kind="danger"
         label={t('editor.withdraw')}
@@ -58,6 +58,6 @@ export function EditorActions({
         onPress={edit}
         needsNetwork
       />
-    </ButtonPair>
+    </EvenRow>
   );
 }

@@ -6,10 +6,10 @@ import type { NewsItem } from '@trayecto/domain/bulletins/news';
 import { CheckField } from '@/components/fields/CheckField';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { EvenRow } from '@/components/ui/EvenRow';
 import { useReview } from '@/hooks/useEditor';
 import { confirm, toast } from '@/services/feedback';
 import { isCall } from '@/utils/bulletins';
-import { ButtonPair } from './ButtonPair';
 
 interface ReviewBarProps {
   kind: BulletinKind;
@@ -63,7 +63,7 @@ export function ReviewBar({
           onChange={setNotifyAnyway}
         />
       )}
-      <ButtonPair>
+      <EvenRow>
         <Button
           kind="danger"
           label={t('editor.discard')}
@@ -77,7 +77,7 @@ export function ReviewBar({
           disabled={review.isPending}
           needsNetwork
         />
-      </ButtonPair>
+      </EvenRow>
     </>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Column, layout } from '@/components/ui/Layout';
+import { useShowFault } from '@/components/ui/Scroller';
 import { Touchable } from '@/components/ui/Touchable';
 import { space } from '@/theme/tokens';
 import type { FieldProps } from './Field';
@@ -21,7 +22,7 @@ export function CheckField({
   onChange,
 }: CheckFieldProps): ReactElement {
   return (
-    <Column gap="xs">
+    <Column ref={useShowFault(Boolean(error))} gap="xs">
       <Touchable
         role="checkbox"
         aria-checked={Boolean(value)}

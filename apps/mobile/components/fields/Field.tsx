@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Column, Row } from '@/components/ui/Layout';
+import { useShowFault } from '@/components/ui/Scroller';
 import { usePalette } from '@/hooks/usePalette';
 import { font, radius, space } from '@/theme/tokens';
 import { FieldError } from './FieldError';
@@ -20,7 +21,7 @@ export function Field({
   children,
 }: FieldProps & { children: ReactNode }): ReactElement {
   return (
-    <Column gap="xs">
+    <Column ref={useShowFault(Boolean(error))} gap="xs">
       <AppText variant="label" tone={error ? 'danger' : 'muted'}>
         {label}
       </AppText>

@@ -28,7 +28,7 @@ interface PlaceFieldProps extends FieldProps {
 
 function whereItIs(place: Place): string {
   const province = provinceName(place.province);
-  return place.kind === 'school'
+  return place.kind === 'school' && place.municipalityName !== province
     ? `${place.municipalityName}, ${province}`
     : province;
 }
@@ -73,6 +73,7 @@ export function PlaceField({
                   ? 'school-outline'
                   : 'map-marker-outline'
               }
+              trailing={false}
               title={place.name}
               description={whereItIs(place)}
               onPress={() => {

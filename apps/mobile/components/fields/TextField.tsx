@@ -1,6 +1,13 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import {
+  use,
+  useState,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { TextScaleLimit } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { usePalette } from '@/hooks/usePalette';
 import { space } from '@/theme/tokens';
@@ -27,6 +34,7 @@ export function Input({
       aria-label={label}
       value={value ?? ''}
       onChangeText={onChange}
+      maxFontSizeMultiplier={use(TextScaleLimit)}
       placeholderTextColor={palette.muted}
       selectionColor={palette.primary}
       style={[

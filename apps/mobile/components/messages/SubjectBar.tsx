@@ -9,7 +9,7 @@ import { Column, layout } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { usePalette } from '@/hooks/usePalette';
 import { tint } from '@/theme/palette';
-import { space } from '@/theme/tokens';
+import { MAX_TEXT_SCALE, space } from '@/theme/tokens';
 import { SUBJECTS } from './subjects';
 
 /** What the conversation is about, and whether that has ended. */
@@ -33,11 +33,19 @@ export function SubjectBar({
     >
       <Icon name={icon} size={20} tone={tone} />
       <Column fill>
-        <AppText variant="label" numberOfLines={2} maxFontSizeMultiplier={1.3}>
+        <AppText
+          variant="label"
+          numberOfLines={2}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE.pinned}
+        >
           {title}
         </AppText>
         {hasEnded && (
-          <AppText variant="caption" tone={tone} maxFontSizeMultiplier={1.3}>
+          <AppText
+            variant="caption"
+            tone={tone}
+            maxFontSizeMultiplier={MAX_TEXT_SCALE.pinned}
+          >
             {t(`messages.ended.${contextType}`)}
           </AppText>
         )}

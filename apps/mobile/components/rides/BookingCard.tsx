@@ -54,6 +54,7 @@ export function BookingCard({ booking, role }: BookingCardProps): ReactElement {
             tone="accent"
             label={t('rides.write', { name })}
             disabled={contact.isPending}
+            needsNetwork
             onPress={() =>
               contact.open({
                 contextType: 'route',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { isDay } from '@trayecto/domain/common/day';
 import { legSchema, type TripQuery } from '@trayecto/domain/rides/route';
 import { DateField } from '@/components/fields/DateField';
 import { FieldError } from '@/components/fields/FieldError';
@@ -37,6 +38,11 @@ export function SearchFields({
           <DateField
             label={t('rides.search.date')}
             min={useToday()}
+            hint={
+              trip.date && !isDay(trip.date)
+                ? t('rides.search.badDate')
+                : undefined
+            }
             value={trip.date}
             onChange={date => onTripChange({ ...trip, date })}
             onClear={() => onTripChange({ ...trip, date: undefined })}
@@ -78,5 +84,5 @@ export function SearchFields({
 
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-end' },
-  date: { minWidth: 190 },
+  date: { minWidth: 208 },
 });

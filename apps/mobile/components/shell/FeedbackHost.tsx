@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Dialog, Portal, Snackbar } from 'react-native-paper';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Portal, Snackbar } from 'react-native-paper';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Layout';
+import { layout, Row } from '@/components/ui/Layout';
+import { usePalette } from '@/hooks/usePalette';
 import { useFeedback } from '@/services/feedback';
 import { radius, space } from '@/theme/tokens';
 
@@ -13,25 +14,33 @@ const TOAST_MS = 4000;
 /** Draws what `confirm` and `toast` ask for, over any sheet that is open. */
 export function FeedbackHost(): ReactElement | null {
   const { t } = useTranslation();
+  const { surface } = usePalette();
   const { toast, question } = useFeedback();
   return (
     <>
       {question && (
         <Portal>
-          <Dialog
+          <Modal
+            overlayAccessibilityLabel={t('common.close')}
             visible
             onDismiss={() => question.answer(false)}
-            style={styles.dialog}
+            style={styles.overlay}
+            contentContainerStyle={[
+              styles.dialog,
+              { backgroundColor: surface },
+            ]}
           >
-            <ScrollView
+            <View
               role="alertdialog"
               aria-label={question.title}
-              contentContainerStyle={styles.content}
+              style={layout.shrink}
             >
-              <AppText variant="title" role="heading">
-                {question.title}
-              </AppText>
-              <AppText>{question.message}</AppText>
+              <ScrollView contentContainerStyle={styles.content}>
+                <AppText variant="title" role="heading">
+                  {question.title}
+                </AppText>
+                <AppText>{question.message}</AppText>
+              </ScrollView>
               <Row wrap style={styles.actions}>
                 <Button
                   kind="text"
@@ -44,8 +53,8 @@ export function FeedbackHost(): ReactElement | null {
                   onPress={() => question.answer(true)}
                 />
               </Row>
-            </ScrollView>
-          </Dialog>
+            </View>
+          </Modal>
         </Portal>
       )}
       {toast && (
@@ -66,14 +75,16 @@ export function FeedbackHost(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  overlay: { padding: space.xl },
   dialog: {
     borderRadius: radius.hero,
-    maxHeight: '85%',
+    maxHeight: '100%',
+    width: '100%',
     maxWidth: 480,
     alignSelf: 'center',
   },
-  content: { padding: space.xl, paddingTop: 0, gap: space.lg },
-  actions: { justifyContent: 'flex-end' },
+  content: { padding: space.xl, paddingBottom: 0, gap: space.lg },
+  actions: { justifyContent: 'flex-end', padding: space.lg },
   // Clear of the tab bar and of a form's button.
   toast: { marginBottom: 72 },
 });

@@ -75,6 +75,10 @@ export default function TabsLayout(): ReactElement {
           options={{
             lazy: at >= preloaded,
             title: t(`shell.tabs.${name}`),
+            // The default on iOS is in English.
+            tabBarAccessibilityLabel: Platform.select({
+              ios: t('shell.tabLabel', { name: t(`shell.tabs.${name}`) }),
+            }),
             ...(name === 'messages' && unreadBadge),
             tabBarIcon: ({ focused }) => (
               <Icon

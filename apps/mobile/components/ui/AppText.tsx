@@ -1,8 +1,8 @@
-import type { ReactElement } from 'react';
+import { createContext, use, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { usePalette } from '@/hooks/usePalette';
 import type { Tone } from '@/theme/palette';
-import { font } from '@/theme/tokens';
+import { font, MAX_TEXT_SCALE } from '@/theme/tokens';
 
 const variants = StyleSheet.create({
   figure: { fontFamily: font.bold, fontSize: 28, lineHeight: 34 },
@@ -14,6 +14,11 @@ const variants = StyleSheet.create({
   small: { fontFamily: font.regular, fontSize: 14, lineHeight: 20 },
   caption: { fontFamily: font.regular, fontSize: 12, lineHeight: 16 },
 });
+
+const LARGE = ['figure', 'headline', 'title'];
+
+/** The most that text inside may be enlarged. */
+export const TextScaleLimit = createContext<number>(MAX_TEXT_SCALE.regular);
 
 export type TextTone = Tone | 'text' | 'onPrimary';
 
@@ -31,8 +36,12 @@ export function AppText({
   ...props
 }: AppTextProps): ReactElement {
   const color = usePalette()[tone];
+  const limit = use(TextScaleLimit);
   return (
     <Text
+      maxFontSizeMultiplier={
+        LARGE.includes(variant) ? Math.min(limit, MAX_TEXT_SCALE.large) : limit
+      }
       style={[variants[variant], { color }, center && styles.center, style]}
       {...props}
     />

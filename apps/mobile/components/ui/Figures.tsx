@@ -1,7 +1,5 @@
-import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
 import { AppText, type TextTone } from './AppText';
-import { Row } from './Layout';
 import { Touchable } from './Touchable';
 
 interface FigureProps {
@@ -11,7 +9,7 @@ interface FigureProps {
   onPress?: () => void;
 }
 
-/** A large number over its label. Two or three stand in a `FigureRow`. */
+/** A large number over its label. Two or three stand in an `EvenRow`. */
 export function Figure({
   value,
   label,
@@ -19,7 +17,7 @@ export function Figure({
   onPress,
 }: FigureProps): ReactElement {
   return (
-    <Touchable onPress={onPress} style={styles.figure}>
+    <Touchable onPress={onPress}>
       <AppText variant="figure" tone={tone} center>
         {value}
       </AppText>
@@ -33,16 +31,3 @@ export function Figure({
     </Touchable>
   );
 }
-
-export function FigureRow({ children }: PropsWithChildren): ReactElement {
-  return (
-    <Row wrap style={styles.row}>
-      {children}
-    </Row>
-  );
-}
-
-const styles = StyleSheet.create({
-  figure: { flex: 1, minWidth: 80 },
-  row: { alignItems: 'flex-start' },
-});

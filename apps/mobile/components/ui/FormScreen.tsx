@@ -5,6 +5,7 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import type { FormStatus } from '@/hooks/useSchemaForm';
 import { Button } from './Button';
 import { Screen, type ScreenProps } from './Screen';
+import { SubmitCount } from './Scroller';
 
 interface FormScreenProps extends Omit<ScreenProps, 'footer'> {
   form: FormStatus;
@@ -22,21 +23,25 @@ export function FormScreen({
   const { t } = useTranslation();
   useLeaveGuard(form.hasUnsavedInput && screen.kind !== 'first');
   return (
-    <Screen
-      {...screen}
-      footer={
-        <>
-          <FieldError
-            message={form.hasFieldErrors ? t('common.checkFields') : form.error}
-          />
-          <Button
-            label={submitLabel ?? t('common.save')}
-            onPress={onSubmit}
-            loading={form.isSubmitting}
-            needsNetwork
-          />
-        </>
-      }
-    />
+    <SubmitCount value={form.submitCount}>
+      <Screen
+        {...screen}
+        footer={
+          <>
+            <FieldError
+              message={
+                form.hasFieldErrors ? t('common.checkFields') : form.error
+              }
+            />
+            <Button
+              label={submitLabel ?? t('common.save')}
+              onPress={onSubmit}
+              loading={form.isSubmitting}
+              needsNetwork
+            />
+          </>
+        }
+      />
+    </SubmitCount>
   );
 }

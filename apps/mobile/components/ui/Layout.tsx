@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { COLUMN_WIDTH, space } from '@/theme/tokens';
 
 interface LayoutProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: keyof typeof space;
   /** Takes the room that is left in its parent. */
   fill?: boolean;

@@ -92,7 +92,7 @@ export function SwitchRow({
 const styles = StyleSheet.create({
   row: {
     minHeight: 56,
-    gap: space.lg,
+    gap: space.md,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
   },

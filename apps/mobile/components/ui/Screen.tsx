@@ -4,7 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/usePalette';
 import { useRefreshControl } from '@/hooks/useRefreshControl';
 import { useRefreshOnReturn } from '@/hooks/useRefreshOnReturn';
-import { space } from '@/theme/tokens';
+import { MAX_TEXT_SCALE, space } from '@/theme/tokens';
+import { TextScaleLimit } from './AppText';
 import { layout } from './Layout';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
@@ -49,12 +50,14 @@ export function Screen({
     >
       {/* Android draws edge to edge, so like iOS it does not resize for the keyboard. */}
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        <ScreenHeader
-          title={title}
-          hasBack={kind === 'pushed'}
-          actions={actions}
-        />
-        <OfflineBanner />
+        <TextScaleLimit value={MAX_TEXT_SCALE.pinned}>
+          <ScreenHeader
+            title={title}
+            hasBack={kind === 'pushed'}
+            actions={actions}
+          />
+          <OfflineBanner />
+        </TextScaleLimit>
         {scroll ? (
           <Scroller
             refreshControl={refreshControl}
@@ -73,7 +76,9 @@ export function Screen({
               { borderTopColor: palette.divider },
             ]}
           >
-            {footer}
+            <TextScaleLimit value={MAX_TEXT_SCALE.pinned}>
+              {footer}
+            </TextScaleLimit>
           </View>
         )}
       </KeyboardAvoidingView>

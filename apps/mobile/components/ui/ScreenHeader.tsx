@@ -39,17 +39,12 @@ export function ScreenHeader({
             variant="title"
             role="heading"
             numberOfLines={2}
-            maxFontSizeMultiplier={1.3}
             style={styles.title}
           >
             {title}
           </AppText>
           {isPractice && (
-            <AppText
-              variant="caption"
-              tone="warning"
-              maxFontSizeMultiplier={1.3}
-            >
+            <AppText variant="caption" tone="warning">
               {t('common.practiceMode')}
             </AppText>
           )}

@@ -1,7 +1,9 @@
 import {
   createContext,
   use,
+  useCallback,
   useEffect,
+  useEffectEvent,
   useRef,
   type ReactElement,
   type RefObject,
@@ -9,15 +11,31 @@ import {
 import { ScrollView, type ScrollViewProps, type View } from 'react-native';
 import { space } from '@/theme/tokens';
 
-const ScrollerContext = createContext<RefObject<ScrollView | null> | null>(
-  null
-);
+type BringToTop = (target: View) => void;
+
+const ScrollerContext = createContext<BringToTop | null>(null);
 
 /** A screen's scrolling column, which its content can ask to move. */
 export function Scroller(props: ScrollViewProps): ReactElement {
   const scroller = useRef<ScrollView>(null);
+  const isMoving = useRef(false);
+
+  // Of the views that ask at once, the first wins.
+  const bringToTop = useCallback<BringToTop>(target => {
+    // React Native's types leave this public method out.
+    const content = (
+      scroller.current as { getInnerViewRef?(): View } | null
+    )?.getInnerViewRef?.();
+    if (!content || isMoving.current) return;
+    isMoving.current = true;
+    void Promise.resolve().then(() => (isMoving.current = false));
+    target.measureLayout(content, (_x, y) =>
+      scroller.current?.scrollTo({ y: y - space.sm })
+    );
+  }, []);
+
   return (
-    <ScrollerContext value={scroller}>
+    <ScrollerContext value={bringToTop}>
       <ScrollView
         ref={scroller}
         tabIndex={0}
@@ -30,18 +48,25 @@ export function Scroller(props: ScrollViewProps): ReactElement {
 
 /** Scrolls the view that gets the ref as near the top as it goes, when `isWanted` turns on. */
 export function useBringToTop(isWanted: boolean): RefObject<View | null> {
-  const context = use(ScrollerContext);
+  const bringToTop = use(ScrollerContext);
   const target = useRef<View>(null);
   useEffect(() => {
-    const scroller = context?.current;
-    // React Native's types leave this public method out.
-    const content = (
-      scroller as { getInnerViewRef?(): View } | null
-    )?.getInnerViewRef?.();
-    if (isWanted && content)
-      target.current?.measureLayout(content, (_x, y) =>
-        scroller?.scrollTo({ y: y - space.sm })
-      );
-  }, [context, isWanted]);
+    if (isWanted && target.current) bringToTop?.(target.current);
+  }, [bringToTop, isWanted]);
+  return target;
+}
+
+/** How many times the form around has been submitted. */
+export const SubmitCount = createContext(0);
+
+/** Brings a field into view when a submission leaves it at fault, and not while typing. */
+export function useShowFault(hasError: boolean): RefObject<View | null> {
+  const bringToTop = use(ScrollerContext);
+  const submitCount = use(SubmitCount);
+  const target = useRef<View>(null);
+  const show = useEffectEvent(() => {
+    if (hasError && target.current) bringToTop?.(target.current);
+  });
+  useEffect(() => show(), [submitCount]);
   return target;
 }

@@ -1,7 +1,10 @@
 import BottomSheet, {
   BottomSheetBackdrop,
+  BottomSheetHandle,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  type BottomSheetHandleProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import {
@@ -9,10 +12,12 @@ import {
   Keyboard,
   KeyboardAvoidingView,
   StyleSheet,
+  View,
 } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '@/hooks/usePalette';
+import { radius } from '@/theme/tokens';
 import { layout } from './Layout';
 
 export interface SheetFrameProps {
@@ -30,6 +35,19 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
       disappearsOnIndex={-1}
     />
   );
+}
+
+// The library's own handle and background speak English to screen readers.
+function Handle(props: BottomSheetHandleProps): ReactElement {
+  return (
+    <View aria-hidden>
+      <BottomSheetHandle {...props} />
+    </View>
+  );
+}
+
+function Background({ style }: BottomSheetBackgroundProps): ReactElement {
+  return <View pointerEvents="none" style={style} />;
 }
 
 export function SheetFrame({
@@ -63,7 +81,12 @@ export function SheetFrame({
           enablePanDownToClose
           topInset={top}
           backdropComponent={Backdrop}
-          backgroundStyle={{ backgroundColor: palette.background }}
+          handleComponent={Handle}
+          backgroundComponent={Background}
+          backgroundStyle={{
+            backgroundColor: palette.background,
+            borderRadius: radius.hero,
+          }}
           handleIndicatorStyle={{ backgroundColor: palette.outline }}
         >
           <BottomSheetScrollView keyboardShouldPersistTaps="handled">

@@ -12,6 +12,9 @@ export const common = {
   loadMore: 'Ver más',
   showTyped: 'Mostrar lo escrito',
   hideTyped: 'Ocultar lo escrito',
+  pattern: { date: 'dd/mm/aaaa', time: 'hh:mm' },
+  chooseDay: 'Elige un día',
+  pickDay: '{{label}}: abrir el calendario',
 
   loading: 'Cargando',
   loadFailed: 'No se ha podido cargar',

@@ -6,7 +6,7 @@ export const rides = {
   freeSeats_zero: 'Sin plazas',
   freeSeats_one: '1 plaza libre',
   freeSeats_other: '{{count}} plazas libres',
-  cost: '{{euros}} € por trayecto',
+  cost: '{{euros}}\u00a0€ por trayecto',
   noCost: 'Gratis',
   driver: 'Conduce {{name}}',
   passenger: 'Plaza para {{name}}',
@@ -21,6 +21,7 @@ export const rides = {
   search: {
     title: 'Viajes',
     place: 'Centro o destino',
+    badDate: 'Escribe el día así: 18/01/2027.',
     nearMe: 'Cerca de mí',
     nearHint: 'Rutas que pasan a unos 10 km de ti o menos.',
     refused: 'Sin permiso de ubicación. Escribe un lugar para buscar.',

@@ -5,6 +5,7 @@ export const shell = {
   notFound: 'Esta página no existe',
   notFoundMessage: 'Puede que el enlace esté incompleto o haya caducado.',
   goHome: 'Ir al inicio',
+  tabLabel: '{{name}}, pestaña',
   tabs: {
     index: 'Inicio',
     career: 'Carrera',

@@ -11,6 +11,7 @@ import { Card } from '@/components/ui/Card';
 import { layout, Row } from '@/components/ui/Layout';
 import { Pills } from '@/components/ui/Pills';
 import { Screen } from '@/components/ui/Screen';
+import { MAX_TEXT_SCALE } from '@/theme/tokens';
 
 export default function WelcomeScreen(): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +20,11 @@ export default function WelcomeScreen(): ReactElement {
     <Screen kind="first" title={t('shell.appName')}>
       <Row gap="md">
         <Image source={logo} alt="" style={styles.logo} />
-        <AppText variant="strong" style={layout.fill}>
+        <AppText
+          variant="strong"
+          maxFontSizeMultiplier={MAX_TEXT_SCALE.pinned}
+          style={layout.fill}
+        >
           {t('shell.tagline')}
         </AppText>
       </Row>

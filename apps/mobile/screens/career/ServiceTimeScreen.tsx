@@ -7,7 +7,8 @@ import { IndependenceNotice } from '@/components/legal/IndependenceNotice';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Figure, FigureRow } from '@/components/ui/Figures';
+import { EvenRow } from '@/components/ui/EvenRow';
+import { Figure } from '@/components/ui/Figures';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { useCareer } from '@/hooks/useCareer';
@@ -18,7 +19,7 @@ function EstimateCard({ career }: { career: Career }): ReactElement {
   const { t } = useTranslation();
   return (
     <Card>
-      <FigureRow>
+      <EvenRow>
         {(['years', 'months', 'days'] as const).map(unit => (
           <Figure
             key={unit}
@@ -28,7 +29,7 @@ function EstimateCard({ career }: { career: Career }): ReactElement {
             })}
           />
         ))}
-      </FigureRow>
+      </EvenRow>
       <AppText variant="caption" tone="muted" center>
         {t('career.time.estimateHint', { days: formatDays(career.daysToDate) })}
       </AppText>

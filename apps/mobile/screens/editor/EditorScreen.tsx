@@ -64,6 +64,7 @@ export default function EditorScreen(): ReactElement {
             <EditorLinks />
             <SectionTitle>{t('editor.drafts')}</SectionTitle>
             <Pills<BulletinKind>
+              wrap
               label={t('editor.drafts')}
               options={[
                 { value: 'calls', label: labelOf('calls') },

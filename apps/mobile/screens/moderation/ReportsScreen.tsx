@@ -22,6 +22,7 @@ export default function ReportsScreen(): ReactElement {
         renderItem={report => <ReportCard report={report} />}
         header={
           <Pills
+            wrap
             label={t('moderation.shelves.label')}
             options={reportShelfSchema.options.map(value => ({
               value,

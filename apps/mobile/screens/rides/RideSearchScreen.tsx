@@ -8,7 +8,7 @@ import { RouteCard } from '@/components/rides/RouteCard';
 import { SearchFields } from '@/components/rides/SearchFields';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Column, Row } from '@/components/ui/Layout';
+import { EvenRow } from '@/components/ui/EvenRow';
 import { PagedList } from '@/components/ui/PagedList';
 import { Screen } from '@/components/ui/Screen';
 import { useRouteSearch } from '@/hooks/useRoutes';
@@ -18,7 +18,7 @@ export default function RideSearchScreen(): ReactElement {
   const { t } = useTranslation();
   const where = useSearchPlace();
   const [trip, setTrip] = useState<TripQuery>({});
-  // A browser's date field passes through years such as 0002 as it is typed.
+  // In a browser the day may be half typed.
   const date = trip.date && isDay(trip.date) ? trip.date : undefined;
   const routes = useRouteSearch({ ...where.filters, ...trip, date });
   return (
@@ -31,24 +31,20 @@ export default function RideSearchScreen(): ReactElement {
         )}
         header={
           <>
-            <Row>
-              <Column fill>
-                <Button
-                  kind="outlined"
-                  icon="seat-passenger"
-                  label={t('rides.booking.title')}
-                  onPress={() => router.push('/rides/bookings')}
-                />
-              </Column>
-              <Column fill>
-                <Button
-                  kind="outlined"
-                  icon="steering"
-                  label={t('rides.mine.title')}
-                  onPress={() => router.push('/rides/mine')}
-                />
-              </Column>
-            </Row>
+            <EvenRow>
+              <Button
+                kind="outlined"
+                icon="seat-passenger"
+                label={t('rides.booking.title')}
+                onPress={() => router.push('/rides/bookings')}
+              />
+              <Button
+                kind="outlined"
+                icon="steering"
+                label={t('rides.mine.title')}
+                onPress={() => router.push('/rides/mine')}
+              />
+            </EvenRow>
             <SearchFields where={where} trip={trip} onTripChange={setTrip} />
             {routes.data?.length ? <RouteMap routes={routes.data} /> : null}
           </>

@@ -42,6 +42,7 @@ export default function SwapsScreen(): ReactElement {
         )}
         {mine && <OfferAlert mine={mine} />}
         <Pills
+          wrap
           label={t('swaps.viewsLabel')}
           options={VIEWS.map(value => ({
             value,

@@ -7,7 +7,8 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { Figure, FigureRow } from '@/components/ui/Figures';
+import { EvenRow } from '@/components/ui/EvenRow';
+import { Figure } from '@/components/ui/Figures';
 import { Icon } from '@/components/ui/Icon';
 import { layout, Row } from '@/components/ui/Layout';
 import type { CareerImport, ImportDraft } from '@/hooks/useCareerImport';
@@ -74,7 +75,7 @@ export function ImportPreview({
                 disabled={isReading || isSaving}
               />
             </Row>
-            <FigureRow>
+            <EvenRow>
               {OUTCOMES.map(outcome => (
                 <Figure
                   key={outcome}
@@ -85,7 +86,7 @@ export function ImportPreview({
                   })}
                 />
               ))}
-            </FigureRow>
+            </EvenRow>
             <AppText variant="small" tone={days ? 'muted' : 'warning'} center>
               {days
                 ? t('career.import.days', { days: formatDays(days) })

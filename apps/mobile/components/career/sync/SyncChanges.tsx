@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Figure, FigureRow } from '@/components/ui/Figures';
+import { EvenRow } from '@/components/ui/EvenRow';
+import { Figure } from '@/components/ui/Figures';
 import { InsetGroup } from '@/components/ui/InsetGroup';
 import type { SyncReport } from '@/services/portalSync';
 import { counted } from '@/utils/careerText';
@@ -17,7 +18,7 @@ export function SyncTallies({ report }: { report: SyncReport }): ReactElement {
   const { t } = useTranslation();
   return (
     <Card>
-      <FigureRow>
+      <EvenRow>
         {TALLIES.filter(tally => tally !== 'missing' || report.missing).map(
           tally => (
             <Figure
@@ -28,7 +29,7 @@ export function SyncTallies({ report }: { report: SyncReport }): ReactElement {
             />
           )
         )}
-      </FigureRow>
+      </EvenRow>
     </Card>
   );
 }

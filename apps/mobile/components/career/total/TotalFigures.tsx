@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components/ui/AppText';
-import { Figure, FigureRow } from '@/components/ui/Figures';
+import { EvenRow } from '@/components/ui/EvenRow';
+import { Figure } from '@/components/ui/Figures';
 import { Column } from '@/components/ui/Layout';
 import type { Career } from '@/utils/career';
 import { formatServiceTime, formatTrienio } from '@/utils/careerText';
@@ -20,7 +21,7 @@ export function TotalFigures({
   const reachesAhead = daysToDate < totalDays;
   return (
     <Column gap="sm" testID="career-total">
-      <FigureRow>
+      <EvenRow>
         <Figure
           tone={tone}
           value={formatCount(totalDays)}
@@ -33,7 +34,7 @@ export function TotalFigures({
             label={t('career.total.toDate')}
           />
         )}
-      </FigureRow>
+      </EvenRow>
       {nextTrienio && (
         <Column>
           <AppText variant="label" tone={tone} center>

@@ -48,35 +48,39 @@ export function StopRow({
       >
         <Icon name="drag" tone="muted" />
       </Pressable>
-      <Touchable
-        aria-label={t('rides.form.editStop', { stop })}
-        onPress={onEdit}
-        style={styles.name}
-      >
-        <AppText>{stop}</AppText>
-        {time ? (
-          <AppText variant="small" tone="muted">
-            {time}
-          </AppText>
-        ) : null}
-      </Touchable>
-      <IconButton
-        icon="arrow-up"
-        label={t('rides.form.moveUp', { stop })}
-        disabled={!onUp}
-        onPress={() => onUp?.()}
-      />
-      <IconButton
-        icon="arrow-down"
-        label={t('rides.form.moveDown', { stop })}
-        disabled={!onDown}
-        onPress={() => onDown?.()}
-      />
-      <IconButton
-        icon="close"
-        label={t('rides.form.remove', { stop })}
-        onPress={onRemove}
-      />
+      <View style={[layout.row, layout.wrap, layout.fill]}>
+        <Touchable
+          aria-label={t('rides.form.editStop', { stop })}
+          onPress={onEdit}
+          style={styles.name}
+        >
+          <AppText>{stop}</AppText>
+          {time ? (
+            <AppText variant="small" tone="muted">
+              {time}
+            </AppText>
+          ) : null}
+        </Touchable>
+        <View style={[layout.row, styles.buttons]}>
+          <IconButton
+            icon="arrow-up"
+            label={t('rides.form.moveUp', { stop })}
+            disabled={!onUp}
+            onPress={() => onUp?.()}
+          />
+          <IconButton
+            icon="arrow-down"
+            label={t('rides.form.moveDown', { stop })}
+            disabled={!onDown}
+            onPress={() => onDown?.()}
+          />
+          <IconButton
+            icon="close"
+            label={t('rides.form.remove', { stop })}
+            onPress={onRemove}
+          />
+        </View>
+      </View>
     </View>
   );
 }
@@ -89,5 +93,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  name: { flex: 1, justifyContent: 'center', paddingVertical: space.sm },
+  // The buttons go under a name that needs the whole line.
+  buttons: { marginLeft: 'auto' },
+  name: {
+    flexGrow: 1,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingVertical: space.sm,
+  },
 });

@@ -45,7 +45,7 @@ function labelsOf(pins: Pin[], project: Projection): Label[] {
 /** Stops as dots and schools as squares, over the provinces. */
 export function DrawnRouteMap({ routes }: RouteMapProps): ReactElement {
   const { t } = useTranslation();
-  const { primary, background, text } = usePalette();
+  const { primary, background, raised, text } = usePalette();
   const pins = pinsOf(routes);
   return (
     <ProvinceMap
@@ -91,18 +91,24 @@ export function DrawnRouteMap({ routes }: RouteMapProps): ReactElement {
               />
             );
           })}
-          {labelsOf(pins, project).map(label => (
-            <Text
-              key={label.key}
-              x={label.x}
-              y={label.y + 4}
-              fill={text}
-              fontSize={LABEL.size}
-              fontFamily={font.medium}
-            >
-              {label.text}
-            </Text>
-          ))}
+          {/* Each name is drawn twice: first as a halo, over the lines that cross it. */}
+          {labelsOf(pins, project).flatMap(label =>
+            [raised, 'none'].map(halo => (
+              <Text
+                key={label.key + halo}
+                x={label.x}
+                y={label.y + 4}
+                fill={text}
+                stroke={halo}
+                strokeWidth={4}
+                strokeLinejoin="round"
+                fontSize={LABEL.size}
+                fontFamily={font.medium}
+              >
+                {label.text}
+              </Text>
+            ))
+          )}
         </>
       )}
     </ProvinceMap>

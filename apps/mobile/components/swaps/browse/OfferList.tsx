@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OfferFilter } from '@trayecto/domain/swaps/finding';
+import { IndependenceNotice } from '@/components/legal/IndependenceNotice';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
@@ -48,6 +49,7 @@ export function OfferList({
       }
       keyOf={offer => offer.id}
       renderItem={offer => <OfferCard offer={offer} />}
+      footer={<IndependenceNotice />}
       empty={
         <EmptyState
           icon="magnify"

@@ -2,6 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Chain } from '@trayecto/domain/swaps/finding';
 import type { OwnOffer } from '@trayecto/domain/swaps/offer';
+import { IndependenceNotice } from '@/components/legal/IndependenceNotice';
 import { Hints } from '@/components/swaps/browse/Hints';
 import { NotSearching } from '@/components/swaps/browse/NotSearching';
 import { Block } from '@/components/ui/Block';
@@ -77,7 +78,12 @@ export function ChainList({
           <NotSearching mine={mine} />
         )
       }
-      footer={query.data?.length === 0 && <Hints />}
+      footer={
+        <>
+          {query.data?.length === 0 && <Hints />}
+          <IndependenceNotice />
+        </>
+      }
     />
   );
 }

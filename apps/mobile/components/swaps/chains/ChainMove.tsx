@@ -10,7 +10,6 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { useContact } from '@/hooks/useConversations';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePalette } from '@/hooks/usePalette';
 import { space } from '@/theme/tokens';
 import { placeOf } from '@/utils/swapText';
@@ -32,7 +31,6 @@ export function ChainMove({
   const { t } = useTranslation();
   const palette = usePalette();
   const contact = useContact();
-  const isOnline = useIsOnline();
   const [isMine, isLast] = [mover.id === ownId, holder.id === ownId];
   const name = mover.firstName;
   return (
@@ -70,7 +68,8 @@ export function ChainMove({
             icon="message-text-outline"
             tone="accent"
             label={t('swaps.contact', { name })}
-            disabled={!isOnline || contact.isPending}
+            disabled={contact.isPending}
+            needsNetwork
             onPress={() =>
               contact.open({ contextType: 'swap', contextId: mover.id })
             }

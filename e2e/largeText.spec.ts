@@ -1,0 +1,38 @@
+import { resolvePath, SCREENS } from '../bench/screens/paths';
+import { cutText, enlargeText } from './support/largeText';
+import { button, expect, openAs, test, text } from './support/test';
+
+test.beforeEach(({ page }) => enlargeText(page, 2));
+
+async function faultsOf(page, screen) {
+  await expect(page.getByRole('heading').first()).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Cargando' })).toHaveCount(
+    0
+  );
+  await page.evaluate(() => document.fonts.ready);
+  return (await cutText(page)).map(fault => `${screen} ${fault}`);
+}
+
+test('large text fits Welcome', async ({ page }) => {
+  await page.goto('/');
+  await expect(text(page, /No está afiliada/)).toHaveCSS('font-size', '28px');
+  expect(await faultsOf(page, '/welcome')).toEqual([]);
+});
+
+for (const [name, paths] of Object.entries(SCREENS))
+  test(`large text fits the screens of ${name}`, async ({ page, sample }) => {
+    const teacher = await sample(name);
+    const faults = [];
+    for (const path of paths) {
+      await openAs(page, teacher, await resolvePath(path, teacher.get));
+      faults.push(...(await faultsOf(page, path)));
+    }
+    expect(faults).toEqual([]);
+  });
+
+test('a long question keeps its answers in view', async ({ page, teacher }) => {
+  await openAs(page, await teacher(), '/settings');
+  await button(page, 'Eliminar mi cuenta').click();
+  for (const answer of ['Cancelar', 'Eliminar para siempre'])
+    await expect(button(page, answer)).toBeInViewport({ ratio: 1 });
+});
