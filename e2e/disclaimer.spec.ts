@@ -80,3 +80,11 @@ test('a new version is put once, and the ways out stay open', async ({
   await page.reload();
   await expect(heading(page, '¡Hola, Ana!')).toBeVisible();
 });
+
+test('the full page, opened from a link with no account, leads back to Welcome', async ({
+  page,
+}) => {
+  await page.goto('/app/legal');
+  await button(page, 'Volver').click();
+  await expect(button(page, /^Entrar$/)).toBeVisible();
+});

@@ -9,6 +9,7 @@ import { FormScreen } from '@/components/ui/FormScreen';
 import { useAuthOptions, useResetPassword } from '@/hooks/useAuth';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { toast } from '@/services/feedback';
+import { goHome } from '@/utils/navigation';
 
 const schema = passwordResetSchema.pick({ newPassword: true });
 
@@ -27,7 +28,7 @@ export default function ResetPasswordScreen(): ReactElement {
       onSubmit={form.handle(async input => {
         await reset.submit({ ...input, token });
         toast(t('account.passwordChanged'));
-        router.replace('/');
+        goHome();
       })}
     >
       <AppText tone="muted">{t('account.resetIntro')}</AppText>

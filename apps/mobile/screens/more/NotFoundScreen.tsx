@@ -1,9 +1,9 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
+import { goHome } from '@/utils/navigation';
 
 export default function NotFoundScreen(): ReactElement {
   const { t } = useTranslation();
@@ -14,7 +14,7 @@ export default function NotFoundScreen(): ReactElement {
         title={t('shell.notFound')}
         message={t('shell.notFoundMessage')}
       >
-        <Button label={t('shell.goHome')} onPress={() => router.replace('/')} />
+        <Button label={t('shell.goHome')} onPress={goHome} />
       </EmptyState>
     </Screen>
   );
