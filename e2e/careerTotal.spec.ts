@@ -38,7 +38,7 @@ test('days still to come stand beside the days to date, and are explained', asyn
     /^Días solapados.*− 6$/,
     /^Aún no han llegado.*19$/,
     /^Son manuales.*46$/,
-    /^1 sep 2024 – 15 sep 2024$/,
+    /^1\ssep\s2024 – 15\ssep\s2024$/,
     /^837 días sin servicio$/,
   ])
     await expect(text(page, line)).toBeVisible();
