@@ -33,6 +33,7 @@ for (const [name, paths] of Object.entries(SCREENS))
 test('a long question keeps its answers in view', async ({ page, teacher }) => {
   await openAs(page, await teacher(), '/settings');
   await button(page, 'Eliminar mi cuenta').click();
+  await expect(text(page, /No se puede deshacer/)).toBeInViewport({ ratio: 1 });
   for (const answer of ['Cancelar', 'Eliminar para siempre'])
     await expect(button(page, answer)).toBeInViewport({ ratio: 1 });
 });

@@ -10,6 +10,7 @@ import {
 
 const test = base.extend({
   mail: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the pattern
     async ({}, provide) => {
       const mail = await startSmtpServer();
       await provide(mail);

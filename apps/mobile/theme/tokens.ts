@@ -11,7 +11,7 @@ export const font = {
 /** How far the phone's text size is followed. */
 export const MAX_TEXT_SCALE = {
   regular: 2,
-  /** Titles and figures, which must still fit a word on a line. */
+  /** Titles, figures and dialogs, which must still fit. */
   large: 1.5,
   /** What never scrolls away, and would leave no room for the rest. */
   pinned: 1.3,

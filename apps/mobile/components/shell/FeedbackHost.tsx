@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Modal, Portal, Snackbar } from 'react-native-paper';
-import { AppText } from '@/components/ui/AppText';
+import { AppText, TextScaleLimit } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { layout, Row } from '@/components/ui/Layout';
 import { usePalette } from '@/hooks/usePalette';
 import { useFeedback } from '@/services/feedback';
-import { radius, space } from '@/theme/tokens';
+import { MAX_TEXT_SCALE, radius, space } from '@/theme/tokens';
 
 const TOAST_MS = 4000;
 
@@ -20,41 +20,43 @@ export function FeedbackHost(): ReactElement | null {
     <>
       {question && (
         <Portal>
-          <Modal
-            overlayAccessibilityLabel={t('common.close')}
-            visible
-            onDismiss={() => question.answer(false)}
-            style={styles.overlay}
-            contentContainerStyle={[
-              styles.dialog,
-              { backgroundColor: surface },
-            ]}
-          >
-            <View
-              role="alertdialog"
-              aria-label={question.title}
-              style={layout.shrink}
+          <TextScaleLimit value={MAX_TEXT_SCALE.large}>
+            <Modal
+              overlayAccessibilityLabel={t('common.close')}
+              visible
+              onDismiss={() => question.answer(false)}
+              style={styles.overlay}
+              contentContainerStyle={[
+                styles.dialog,
+                { backgroundColor: surface },
+              ]}
             >
-              <ScrollView contentContainerStyle={styles.content}>
-                <AppText variant="title" role="heading">
-                  {question.title}
-                </AppText>
-                <AppText>{question.message}</AppText>
-              </ScrollView>
-              <Row wrap style={styles.actions}>
-                <Button
-                  kind="text"
-                  label={question.cancelLabel ?? t('common.cancel')}
-                  onPress={() => question.answer(false)}
-                />
-                <Button
-                  kind={question.destructive ? 'danger' : 'primary'}
-                  label={question.confirmLabel}
-                  onPress={() => question.answer(true)}
-                />
-              </Row>
-            </View>
-          </Modal>
+              <View
+                role="alertdialog"
+                aria-label={question.title}
+                style={layout.shrink}
+              >
+                <ScrollView contentContainerStyle={styles.content}>
+                  <AppText variant="title" role="heading">
+                    {question.title}
+                  </AppText>
+                  <AppText>{question.message}</AppText>
+                </ScrollView>
+                <Row wrap style={styles.actions}>
+                  <Button
+                    kind="text"
+                    label={question.cancelLabel ?? t('common.cancel')}
+                    onPress={() => question.answer(false)}
+                  />
+                  <Button
+                    kind={question.destructive ? 'danger' : 'primary'}
+                    label={question.confirmLabel}
+                    onPress={() => question.answer(true)}
+                  />
+                </Row>
+              </View>
+            </Modal>
+          </TextScaleLimit>
         </Portal>
       )}
       {toast && (
