@@ -7,7 +7,7 @@ const mapsKey = process.env.GOOGLE_MAPS_API_KEY;
 const config: ExpoConfig = {
   name: 'Trayecto',
   slug: 'trayecto',
-  version: '1.0.0',
+  version: '1.1.0',
   // Google hands its ID token back through a link named after the app's id.
   scheme: ['trayecto', appId],
   orientation: 'portrait',
