@@ -8,6 +8,7 @@ import { z } from '@trayecto/domain/common/zod';
 import type { App, Area } from '../platform/area';
 import type { Context } from '../platform/context';
 import { noContent } from '../platform/http/schemas';
+import { sendJson } from '../platform/http/sendJson';
 import { enforceLimit } from '../platform/limits';
 import { acceptDisclaimer } from './accounts';
 import { EXPORTS } from './limits';
@@ -45,10 +46,7 @@ export function accountRoutes(app: App, ctx: Context, areas: Area[]): void {
     async ({ teacher }, reply) => {
       await enforceLimit(ctx, EXPORTS, teacher.uid);
       const json = await exportAccount(ctx, areas, teacher.uid);
-      // Fastify sends bytes as they are; the schema only describes them.
-      return reply
-        .type('application/json; charset=utf-8')
-        .send(Buffer.from(json) as never);
+      return sendJson(reply, Buffer.from(json));
     }
   );
 

@@ -12,7 +12,7 @@ import type { BulletinTable, RowOf } from './tables';
 
 const RECENT_ROWS = sql.raw('2000');
 
-interface Search {
+export interface Search {
   /** From `termsQuery`. */
   query: string;
   /** The date and number of the last row already seen. */
@@ -20,17 +20,26 @@ interface Search {
   rows: number;
 }
 
+export interface Stamped {
+  /** Names a row as it is now: any change to it gives another. */
+  stamp: string;
+}
+
+type Finder<Row> = (db: Db, search: Search) => Promise<Row[]>;
+
 /**
  * Finds a table's newest matches. What is common fills a page from the latest
  * rows, and what does not is rare enough to collect through the index of terms.
  * Left to choose, the planner misjudges words and reads the whole table.
  */
-export function finderOf<Table extends BulletinTable>(
-  table: Table,
-  date: Column
-): (db: Db, search: Search) => Promise<RowOf<Table>[]> {
-  const { terms, ...columns } = getTableColumns(table as BulletinTable);
+function finder<Row>(
+  table: BulletinTable,
+  date: Column,
+  wanted: 'rows' | 'stamps'
+): Finder<Row> {
+  const { terms, ...columns } = getTableColumns(table);
   const { id, number } = columns;
+  const stamp = sql`${number} || '.' || xmin::text`;
   const matches = sql`@@ ${sql.placeholder('query')}::tsquery`;
   const isOlder = sql`(${date}, ${number})
     < (${sql.placeholder('date')}, ${sql.placeholder('number')})`;
@@ -40,14 +49,14 @@ export function finderOf<Table extends BulletinTable>(
   const statement = (name: string, candidates: SQL) =>
     prepared(db =>
       db
-        .select(columns)
-        .from(table as BulletinTable)
+        .select({ ...(wanted === 'rows' && columns), stamp })
+        .from(table)
         .where(
           sql`${id} = any(array(${candidates}
             order by dated desc, number desc limit (select ${sql.placeholder('rows')}::int)))`
         )
         .orderBy(desc(date), desc(number))
-        .prepare(`${name}_${getTableName(table)}`)
+        .prepare(`${name}_${getTableName(table)}_${wanted}`)
     );
   const recent = statement(
     'recent',
@@ -69,6 +78,16 @@ export function finderOf<Table extends BulletinTable>(
     const values = { query, rows, date: from, number: fromNumber };
     const page = await recent(db).execute(values);
     const found = page.length === rows ? page : await rare(db).execute(values);
-    return found as unknown as RowOf<Table>[];
+    return found as Row[];
   };
 }
+
+export const finderOf = <Table extends BulletinTable>(
+  table: Table,
+  date: Column
+): Finder<RowOf<Table> & Stamped> => finder(table, date, 'rows');
+
+export const stampFinderOf = (
+  table: BulletinTable,
+  date: Column
+): Finder<Stamped> => finder(table, date, 'stamps');

@@ -4,13 +4,13 @@ import {
   holidayQuerySchema,
   holidaySchema,
   holidayYearSchema,
-  type HolidayYear,
 } from '@trayecto/domain/calendar/holiday';
 import { dayParts } from '@trayecto/domain/common/day';
 import { z } from '@trayecto/domain/common/zod';
 import type { Area } from '../platform/area';
 import { invalid } from '../platform/errors';
 import { noContent } from '../platform/http/schemas';
+import { sendJson } from '../platform/http/sendJson';
 import { dataFile } from '../platform/paths';
 import { readBundled } from './bundled';
 import { addHoliday, correctHoliday, removeHoliday } from './edit';
@@ -36,11 +36,7 @@ export const calendarArea: Area = {
         const province = query.province ?? teacher.province;
         if (!province) throw invalid('province', 'Elige una provincia');
         const year = query.year ?? dayParts(clock.today())[0];
-        const json = await readYear(province, year);
-        // Fastify sends a buffer as it is, which its types do not allow for.
-        return reply
-          .type('application/json; charset=utf-8')
-          .send(json as unknown as HolidayYear);
+        return sendJson(reply, await readYear(province, year));
       }
     );
 

@@ -1,6 +1,10 @@
-import type { Call, CallQuery } from '@trayecto/domain/bulletins/call';
+import {
+  callSchema,
+  type Call,
+  type CallQuery,
+} from '@trayecto/domain/bulletins/call';
 import { isTueThu } from '@trayecto/domain/bulletins/publication';
-import { daySchema, type Page } from '@trayecto/domain/common/schemas';
+import { daySchema } from '@trayecto/domain/common/schemas';
 import { z } from '@trayecto/domain/common/zod';
 import { eq, sql } from 'drizzle-orm';
 import type { Teacher } from '../../platform/area';
@@ -8,14 +12,13 @@ import { cursorOf } from '../../platform/cursor';
 import { prepared } from '../../platform/database/prepared';
 import type { Db } from '../../platform/database/types';
 import { visibleRow, visibleStatus } from '../drafts';
-import { finderOf } from '../finder';
+import { pageReader } from '../pages';
 import { calls, type RowOf } from '../tables';
 import { termsQuery } from '../terms';
 
 export type CallRow = RowOf<typeof calls>;
 
 const cursor = cursorOf(z.tuple([daySchema, z.int32()]));
-const findCalls = finderOf(calls, calls.publishedOn);
 
 const callById = prepared(db =>
   db
@@ -33,19 +36,29 @@ export function toCall(row: CallRow): Call {
   };
 }
 
-export async function listCalls(
+const readPage = pageReader(
+  calls,
+  calls.publishedOn,
+  callSchema,
+  (rows, limit) => {
+    const page = cursor.page(rows, limit, row => [row.publishedOn, row.number]);
+    return { ...page, items: page.items.map(toCall) };
+  }
+);
+
+/** A page, as JSON. */
+export function listCalls(
   db: Db,
   teacher: Teacher,
   { q = '', limit, ...asked }: CallQuery
-): Promise<Page<Call>> {
+): Promise<Buffer> {
   const status = visibleStatus(teacher, asked.status);
-  const rows = await findCalls(db, {
+  return readPage(db, {
     query: termsQuery(q, { ...asked, status }),
     after: cursor.read(asked.cursor),
-    rows: limit + 1,
+    limit,
+    isTyped: q !== '',
   });
-  const page = cursor.page(rows, limit, row => [row.publishedOn, row.number]);
-  return { ...page, items: page.items.map(toCall) };
 }
 
 export async function readCall(

@@ -8,6 +8,7 @@ import { pageOf } from '@trayecto/domain/common/schemas';
 import type { App } from '../../platform/area';
 import type { Context } from '../../platform/context';
 import { idParams } from '../../platform/http/schemas';
+import { sendJson } from '../../platform/http/sendJson';
 import { editing, FOR_EDITORS } from '../editing';
 import { listCalls, readCall } from './read';
 import { addCall, changeCall } from './write';
@@ -23,7 +24,8 @@ export function callRoutes(app: App, ctx: Context): void {
         response: { 200: pageOf(callSchema) },
       },
     },
-    ({ teacher, query }) => listCalls(ctx.db, teacher, query)
+    async ({ teacher, query }, reply) =>
+      sendJson(reply, await listCalls(ctx.db, teacher, query))
   );
 
   app.get(

@@ -1,18 +1,16 @@
 import type { BulletinQuery } from '@trayecto/domain/bulletins/bulletin';
-import type { NewsItem } from '@trayecto/domain/bulletins/news';
-import type { Page } from '@trayecto/domain/common/schemas';
+import { newsItemSchema, type NewsItem } from '@trayecto/domain/bulletins/news';
 import { z } from '@trayecto/domain/common/zod';
 import { eq } from 'drizzle-orm';
 import type { Teacher } from '../../platform/area';
 import { cursorOf, instantKey } from '../../platform/cursor';
 import type { Db } from '../../platform/database/types';
 import { visibleRow, visibleStatus } from '../drafts';
-import { finderOf } from '../finder';
+import { pageReader } from '../pages';
 import { news, type RowOf } from '../tables';
 import { termsQuery } from '../terms';
 
 const cursor = cursorOf(z.tuple([instantKey, z.int32()]));
-const findNews = finderOf(news, news.publishedAt);
 
 export function toNewsItem(
   row: RowOf<typeof news>
@@ -20,20 +18,29 @@ export function toNewsItem(
   return { ...row, publishedAt: row.publishedAt.toISOString() };
 }
 
-export async function listNews(
+const readPage = pageReader(
+  news,
+  news.publishedAt,
+  newsItemSchema,
+  (rows, limit) =>
+    cursor.page(rows.map(toNewsItem), limit, item => [
+      item.publishedAt,
+      item.number,
+    ])
+);
+
+/** A page, as JSON. */
+export function listNews(
   db: Db,
   teacher: Teacher,
   { q = '', limit, ...asked }: BulletinQuery
-): Promise<Page<NewsItem>> {
-  const rows = await findNews(db, {
+): Promise<Buffer> {
+  return readPage(db, {
     query: termsQuery(q, { status: visibleStatus(teacher, asked.status) }),
     after: cursor.read(asked.cursor),
-    rows: limit + 1,
+    limit,
+    isTyped: q !== '',
   });
-  return cursor.page(rows.map(toNewsItem), limit, item => [
-    item.publishedAt,
-    item.number,
-  ]);
 }
 
 export async function readNewsItem(

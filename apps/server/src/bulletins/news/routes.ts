@@ -8,6 +8,7 @@ import { pageOf } from '@trayecto/domain/common/schemas';
 import type { App } from '../../platform/area';
 import { inTransaction, type Context } from '../../platform/context';
 import { idParams } from '../../platform/http/schemas';
+import { sendJson } from '../../platform/http/sendJson';
 import { FOR_EDITORS } from '../editing';
 import { listNews, readNewsItem } from './read';
 import { addNewsItem, changeNewsItem } from './write';
@@ -23,7 +24,8 @@ export function newsRoutes(app: App, ctx: Context): void {
         response: { 200: pageOf(newsItemSchema) },
       },
     },
-    ({ teacher, query }) => listNews(ctx.db, teacher, query)
+    async ({ teacher, query }, reply) =>
+      sendJson(reply, await listNews(ctx.db, teacher, query))
   );
 
   app.get(
