@@ -15,9 +15,10 @@ const select = async (query: string) =>
 
 /**
  * Each column that names a teacher: the key under which its rows are exported,
- * then the row's columns that are left out as secret, another's or bookkeeping.
+ * the row's columns that are left out as secret, another's or bookkeeping, and
+ * the condition that a row must meet.
  */
-const EXPORTED: Record<string, [key: string, leftOut?: string]> = {
+const EXPORTED = {
   'accounts.uid': ['account', 'password_hash is_sample'],
   'password_resets.uid': ['account', 'token_hash'],
   'sessions.uid': ['sessions', 'token_hash'],
@@ -38,7 +39,8 @@ const EXPORTED: Record<string, [key: string, leftOut?: string]> = {
   'reports.reporter_uid': ['reports', 'author_uid snapshot status'],
   'reports.author_uid': [
     'reportsAboutMe',
-    'id reporter_uid reason target_id snapshot created_at',
+    'id reporter_uid reason target_id created_at',
+    "target_type = 'offer'",
   ],
 };
 
@@ -89,10 +91,10 @@ it('has a decision for every table, and every column that names a teacher', asyn
 
 it.each(Object.keys(EXPORTED))('gives every value of %s', async place => {
   const [table, column] = place.split('.');
-  const [key, leftOut = ''] = EXPORTED[place];
+  const [key, leftOut = '', only = 'true'] = EXPORTED[place];
   const rows = await select(`
     select to_jsonb(stored) - '{${[column, ...leftOut.split(' ').filter(Boolean)]}}'::text[] as json
-    from ${table} as stored where ${column} = '${owner.uid}'`);
+    from ${table} as stored where ${column} = '${owner.uid}' and ${only}`);
   const given = valuesIn(exported[key]);
   const missing = rows.flatMap(({ json }) =>
     Object.keys(json).filter(name =>
@@ -103,11 +105,18 @@ it.each(Object.keys(EXPORTED))('gives every value of %s', async place => {
   expect(missing).toEqual([]);
 });
 
-it('tells of reports about the teacher, and not of who made them', () => {
-  const report = { status: 'open', month: ctx.clock.today().slice(0, 7) };
+it('gives away no reporter, not even by saying that a message was reported', async () => {
+  const stored = await select(
+    `select target_type from reports where author_uid = '${owner.uid}'`
+  );
+  expect(stored).toContainEqual({ target_type: 'message' });
   expect(exported.reportsAboutMe).toEqual([
-    { ...report, targetType: 'message', snapshot: null },
-    { ...report, targetType: 'offer', snapshot: published('destino') },
+    {
+      targetType: 'offer',
+      snapshot: published('destino'),
+      status: 'open',
+      month: ctx.clock.today().slice(0, 7),
+    },
   ]);
   const text = JSON.stringify(exported);
   for (const theirs of [partner.uid, partner.email, 'Molesta', 'Es falsa'])

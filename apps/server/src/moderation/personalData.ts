@@ -1,6 +1,6 @@
 import { madridDay } from '@trayecto/domain/common/madrid';
 import type { Report } from '@trayecto/domain/moderation/report';
-import { asc, eq } from 'drizzle-orm';
+import { and, asc, eq } from 'drizzle-orm';
 import type { Context } from '../platform/context';
 import { resetLimit } from '../platform/limits';
 import { REPORTS } from './limits';
@@ -20,8 +20,8 @@ export async function reportsBy(
 }
 
 /**
- * Without what would point to the reporter: their reason, the day, and which
- * message it was, since only the one who received it can report it.
+ * Without what would point to the reporter: their reason, the day, and any
+ * report of a message, which only the one who received it can make.
  */
 export async function reportsAbout(
   { db }: Context,
@@ -30,11 +30,11 @@ export async function reportsAbout(
   const rows = await db
     .select()
     .from(reports)
-    .where(eq(reports.authorUid, uid))
+    .where(and(eq(reports.authorUid, uid), eq(reports.targetType, 'offer')))
     .orderBy(asc(reports.createdAt));
   return rows.map(({ targetType, snapshot, status, createdAt }) => ({
     targetType,
-    snapshot: targetType === 'offer' ? snapshot : null,
+    snapshot,
     status,
     month: madridDay(createdAt).slice(0, 7),
   }));
