@@ -4,30 +4,29 @@ import { button, expect, openAs, test, text } from './support/test';
 
 test.beforeEach(({ page }) => enlargeText(page, 2));
 
-async function faultsOf(page, screen) {
+async function expectTextFits(page, screen) {
   await expect(page.getByRole('heading').first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Cargando' })).toHaveCount(
     0
   );
   await page.evaluate(() => document.fonts.ready);
-  return (await cutText(page)).map(fault => `${screen} ${fault}`);
+  // A list takes a frame or two to measure its rows. A real cut stays.
+  await expect.poll(() => cutText(page), { message: screen }).toEqual([]);
 }
 
 test('large text fits Welcome', async ({ page }) => {
   await page.goto('/');
   await expect(text(page, /No está afiliada/)).toHaveCSS('font-size', '28px');
-  expect(await faultsOf(page, '/welcome')).toEqual([]);
+  await expectTextFits(page, '/welcome');
 });
 
 for (const [name, paths] of Object.entries(SCREENS))
   test(`large text fits the screens of ${name}`, async ({ page, sample }) => {
     const teacher = await sample(name);
-    const faults = [];
     for (const path of paths) {
       await openAs(page, teacher, await resolvePath(path, teacher.get));
-      faults.push(...(await faultsOf(page, path)));
+      await expectTextFits(page, path);
     }
-    expect(faults).toEqual([]);
   });
 
 test('a long question keeps its answers in view', async ({ page, teacher }) => {
