@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
 import { beforeEach, expect, it } from 'vitest';
 import { testServer } from '../testing/harness';
@@ -12,12 +13,20 @@ const note: Job<{ text: string }> = {
     onRun();
   },
 };
+const slow: Job<object> = {
+  name: 'slow',
+  async run() {
+    onRun();
+    await sleep(500);
+    seen.push('lenta');
+  },
+};
 const broken: Job<{ secret: string }> = {
   name: 'broken',
   run: ({ db }, { secret }) => db.execute(sql`select ${secret + '!'}::uuid`),
 };
 
-const { ctx } = await testServer({ areas: [{ jobs: [note, broken] }] });
+const { ctx } = await testServer({ areas: [{ jobs: [note, slow, broken] }] });
 const { db, jobs } = ctx;
 const stored = async () =>
   (await db.execute(sql`select name, state, output from pgboss.job`)).rows;
@@ -69,4 +78,12 @@ it('picks jobs up by itself once it works, and keeps the schedules', async () =>
   expect(rows).toContainEqual(
     expect.objectContaining({ name: 'prune-limits', timezone: 'Europe/Madrid' })
   );
+});
+
+it('drains a job that the poller has already taken', async () => {
+  const taken = new Promise<void>(resolve => (onRun = resolve));
+  await jobs.send(db, slow, {});
+  await taken;
+  await jobs.drain();
+  expect(seen).toEqual(['lenta']);
 });

@@ -29,7 +29,7 @@ export interface Jobs {
   forget(db: Db, text: string): Promise<void>;
   /** After a commit: starts what it sent without waiting for the next poll. */
   wake(): void;
-  /** Runs all that is waiting, and throws if a job does. */
+  /** Runs all that is waiting, and throws if a job does. Waits out those under way. */
   drain(): Promise<void>;
   /** Starts polling for jobs, and the schedules. */
   work(): Promise<void>;
@@ -112,6 +112,7 @@ export async function openJobs(database: Database, log: Log): Promise<Jobs> {
         hasRun = false;
         for (const { job, ctx } of registered)
           if (await runQueue(job, ctx)) hasRun = true;
+        if ((await Promise.all(running.values())).includes(true)) hasRun = true;
       }
     },
     async work() {
